@@ -1,0 +1,4 @@
+export interface WidgetBridge {
+  /** Has every home-screen widget read the database again. */
+  refresh(): void;
+}

@@ -1,0 +1,8 @@
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Records a failure that the caller recovers from or has no screen to show. */
+export function logError(operationName: string, error: unknown): void {
+  console.warn(`${operationName} failed: ${getErrorMessage(error)}`);
+}
