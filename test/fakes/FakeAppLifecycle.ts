@@ -1,0 +1,18 @@
+import type { AppLifecycle } from '../../src/platform/appLifecycle/AppLifecycle';
+import { Emitter } from './Emitter';
+
+export class FakeAppLifecycle implements AppLifecycle {
+  readonly emitter = new Emitter();
+  isForeground = true;
+
+  onForeground = this.emitter.subscribe;
+
+  isInForeground(): boolean {
+    return this.isForeground;
+  }
+
+  enterForeground(): Promise<void> {
+    this.isForeground = true;
+    return this.emitter.emit();
+  }
+}
