@@ -1,0 +1,100 @@
+import { FakeBackgroundFetchModule } from '../../../test/headless/nativeModules/FakeBackgroundFetchModule';
+import { flushPromises, startRuntime } from '../../../test/headless/nativeModules/runtime';
+
+let fetchModule, handler, runningTaskKeys, runtime, service;
+
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  fetchModule = new FakeBackgroundFetchModule();
+  handler = jest.fn(async () => {});
+  runningTaskKeys = new Set();
+  runtime = startRuntime('android', { RNBackgroundFetch: fetchModule });
+  service = require('./deviceBackgroundTaskService').createDeviceBackgroundTaskService({
+    beginBackgroundTask: taskKey => runningTaskKeys.add(taskKey),
+    endBackgroundTask: taskKey => runningTaskKeys.delete(taskKey),
+  });
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('onTask', () => {
+  test('passes the reason of a headless task to the handler', async () => {
+    service.onTask(handler);
+
+    await runtime.runHeadlessTask('WaylistBackgroundTask', { reason: 'widget' });
+
+    expect(handler.mock.calls).toEqual([['widget']]);
+  });
+
+  test('finishes a headless task whose handler rejects', async () => {
+    service.onTask(handler.mockRejectedValue(new Error('disk is full')));
+
+    await runtime.runHeadlessTask('WaylistBackgroundTask', { reason: 'widget' });
+
+    expect(console.warn).toHaveBeenCalledWith('Background task widget failed: disk is full');
+  });
+
+  test('keeps background fetch running after termination and boot', () => {
+    service.onTask(handler);
+
+    expect(fetchModule.config).toEqual({
+      minimumFetchInterval: 15,
+      stopOnTerminate: false,
+      startOnBoot: true,
+      enableHeadless: true,
+    });
+  });
+
+  test('runs and finishes a fetch event', async () => {
+    service.onTask(handler);
+
+    runtime.reactNative.DeviceEventEmitter.emit('fetch', { taskId: 'fetch-1', timeout: false });
+    await flushPromises();
+
+    expect(handler.mock.calls).toEqual([['fetch']]);
+    expect(fetchModule.finishedTaskIds).toEqual(['fetch-1']);
+  });
+
+  test('finishes a headless fetch whose handler rejects', async () => {
+    service.onTask(handler.mockRejectedValue(new Error('disk is full')));
+
+    await runtime.runHeadlessTask('BackgroundFetch', { taskId: 'fetch-1', timeout: false });
+
+    expect(fetchModule.finishedTaskIds).toEqual(['fetch-1']);
+  });
+
+  test('finishes a fetch that timed out without starting more work', () => {
+    service.onTask(handler);
+
+    runtime.reactNative.DeviceEventEmitter.emit('fetch', { taskId: 'fetch-1', timeout: true });
+
+    expect(fetchModule.finishedTaskIds).toEqual(['fetch-1']);
+    expect(handler).not.toHaveBeenCalled();
+  });
+
+  test('logs the refusal of background fetch', async () => {
+    jest.spyOn(fetchModule, 'configure').mockRejectedValue(new Error('1'));
+
+    service.onTask(handler);
+    await flushPromises();
+
+    expect(console.warn).toHaveBeenCalledWith('Configuring background fetch failed: 1');
+  });
+});
+
+describe('runWithoutSuspension', () => {
+  test('holds a separate background task for each running operation', async () => {
+    const runningCount = await service.runWithoutSuspension(() =>
+      service.runWithoutSuspension(async () => runningTaskKeys.size),
+    );
+
+    expect(runningCount).toBe(2);
+  });
+
+  test('ends the background task of an operation that rejects', async () => {
+    const result = service.runWithoutSuspension(() => Promise.reject(new Error('disk is full')));
+
+    await expect(result).rejects.toThrow('disk is full');
+    expect(runningTaskKeys.size).toBe(0);
+  });
+});
