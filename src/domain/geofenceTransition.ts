@@ -82,7 +82,7 @@ function getOutcome(locationTask: LocationTask, transition: GeofenceTransition):
   const { insideState, lastTransitionAt, driftExitAt, snoozedUntil, lastAlertAt } = locationTask;
   const { type, occurredAt } = transition;
   const isStateCurrent =
-    lastTransitionAt === null || isRecent(lastTransitionAt, occurredAt, STALE_STATE_MS);
+    lastTransitionAt === null || Math.abs(occurredAt - lastTransitionAt) < STALE_STATE_MS;
 
   if (type !== locationTask.alertOn) {
     return 'opposite-direction';

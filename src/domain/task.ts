@@ -1,6 +1,9 @@
 export const TASK_SOURCES = ['manual', 'schedule', 'location'] as const;
 export type TaskSource = (typeof TASK_SOURCES)[number];
 
+/** A search returns at most this many open tasks, and as many done ones. */
+export const SEARCH_RESULT_LIMIT = 200;
+
 /** The fields that the user edits. */
 export interface TaskDraft {
   title: string;

@@ -6,3 +6,11 @@ export function getErrorMessage(error: unknown): string {
 export function logError(operationName: string, error: unknown): void {
   console.warn(`${operationName} failed: ${getErrorMessage(error)}`);
 }
+
+/** Resolves when `promise` settles, and logs its error instead of rejecting. */
+export async function logRejection(
+  operationName: string,
+  promise: Promise<unknown>,
+): Promise<void> {
+  await promise.catch(error => logError(operationName, error));
+}

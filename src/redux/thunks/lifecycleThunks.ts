@@ -1,0 +1,125 @@
+import { getDatabaseFailure } from '../../db/databaseFailure';
+import { countMonitoredLocationTasks } from '../../db/repositories/locationTaskRepository';
+import type { BackgroundTaskReason } from '../../platform/backgroundTasks/BackgroundTaskService';
+import type { NotificationResponse } from '../../platform/notifications/NotificationService';
+import { trackDuration } from '../../services/analyticsService';
+import { postMessage } from '../../services/messageService';
+import { applyNotificationAction } from '../../services/notificationActionService';
+import { hasExpiredRegistration } from '../../services/syncGeofences';
+import { logError, logRejection } from '../../utils/errors';
+import { selectMonitoredCount } from '../monitoringSelectors';
+import { databaseFailed, destinationRequested, selectIsLoaded } from '../slices/appSlice';
+import { connectivityChanged, regionalFormatRead } from '../slices/deviceSlice';
+import type { AppThunk } from '../store';
+import { loadData } from './dataThunks';
+import { refreshConditions, retryRefusedMonitoring } from './monitoringThunks';
+import { checkPosition, commitChange, syncDevice } from './syncThunks';
+import { applyElapsedTime } from './timeThunks';
+import { handleQueuedTransitions } from './transitionThunks';
+
+/** Subscribes to everything that can happen with no screen. Dispatch it once, as the bundle loads. */
+export function startBackgroundHandlers(): AppThunk {
+  return async (dispatch, _getState, context) => {
+    const runTask = (reason: BackgroundTaskReason): Promise<void> =>
+      logRejection(`Background task ${reason}`, dispatch(runBackgroundTask(reason)));
+
+    context.backgroundTaskService.onTask(runTask);
+    context.geofenceService.onTransition(() => runTask('transition'));
+    context.notificationService.onResponse(response =>
+      logRejection('handleNotificationResponse', dispatch(handleNotificationResponse(response))),
+    );
+    context.permissionService.onConditionsChange(() =>
+      logRejection('refreshConditions', dispatch(refreshConditions())),
+    );
+    context.pushService.onMessage(message =>
+      logRejection('postMessage', postMessage(context, { ...message, id: `push:${message.id}` })),
+    );
+    context.connectivity.onChange(isOnline => dispatch(connectivityChanged(isOnline)));
+
+    await logRejection('handleQueuedTransitions', dispatch(handleQueuedTransitions()));
+    await logRejection('PushService.register', context.pushService.register());
+  };
+}
+
+/** Runs when the screens mount, on Retry, and on each return to the foreground. Never rejects. */
+export function openApp(): AppThunk {
+  return async (dispatch, getState, context) => {
+    const startMs = context.clock.getNowMs();
+    const isFirstLoad = !selectIsLoaded(getState());
+    dispatch(regionalFormatRead(context.deviceInfo.getRegionalFormat()));
+    await dispatch(applyElapsedTime());
+    try {
+      await dispatch(loadData());
+    } catch (error) {
+      logError('loadData', error);
+      dispatch(databaseFailed(getDatabaseFailure(error)));
+      return;
+    }
+
+    // iOS mounts the screens in a background launch too.
+    if (context.appLifecycle.isInForeground()) {
+      if (isFirstLoad) {
+        await logRejection('trackDuration', trackDuration(context, 'app_start', startMs));
+      }
+      await logRejection('runForegroundWork', dispatch(runForegroundWork()));
+    } else {
+      await dispatch(syncDevice('all'));
+    }
+  };
+}
+
+function runForegroundWork(): AppThunk {
+  return async (dispatch, getState, { widgetBridge }) => {
+    widgetBridge.refresh();
+    await logRejection('handleQueuedTransitions', dispatch(handleQueuedTransitions()));
+    const addedIds = await dispatch(syncDevice('all'));
+    await dispatch(retryRefusedMonitoring());
+    if (selectMonitoredCount(getState()) > 0) {
+      await dispatch(checkPosition(addedIds));
+    }
+  };
+}
+
+function runBackgroundTask(reason: BackgroundTaskReason): AppThunk {
+  return (dispatch, _getState, context) =>
+    context.backgroundTaskService.runWithoutSuspension(async () => {
+      await logRejection('handleQueuedTransitions', dispatch(handleQueuedTransitions()));
+      await dispatch(applyElapsedTime());
+
+      const needsFullSync =
+        reason === 'geofencesLost' ||
+        reason === 'timeChange' ||
+        (reason === 'fetch' && (await hasExpiredRegistration(context)));
+      const addedIds = await dispatch(syncDevice(needsFullSync ? 'all' : 'changed'));
+
+      const mayHaveMissedTransition =
+        reason === 'geofencesLost' &&
+        (await context.database.read(countMonitoredLocationTasks)) > 0;
+      if (mayHaveMissedTransition || addedIds.length > 0) {
+        await dispatch(checkPosition(addedIds));
+      }
+    });
+}
+
+function handleNotificationResponse({
+  actionId,
+  notificationId,
+  target,
+}: NotificationResponse): AppThunk {
+  return async (dispatch, _getState, { notificationService }) => {
+    if (actionId === 'open') {
+      dispatch(
+        destinationRequested(
+          target.type === 'locationTask'
+            ? { type: 'locationTask', locationTaskId: target.locationTaskId }
+            : { type: 'list' },
+        ),
+      );
+      return;
+    }
+    await dispatch(
+      commitChange((sql, nowMs) => applyNotificationAction(sql, actionId, target, nowMs)),
+    );
+    await notificationService.cancelDisplayed(notificationId);
+  };
+}
