@@ -20,7 +20,7 @@ const EXACT_ALIAS_WEIGHT = 10;
 const NAME_PREFIX_WEIGHT = 5;
 const MIN_ALIAS_PREFIX_LENGTH = 4;
 
-const RESULT_COLUMNS = `
+export const RESULT_COLUMNS = `
   entry.name AS displayName, area.name AS areaName, entry.kind AS kind,
   entry.latitude * 1.0 / ${UNITS_PER_DEGREE} AS latitude,
   entry.longitude * 1.0 / ${UNITS_PER_DEGREE} AS longitude`;
