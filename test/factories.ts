@@ -14,6 +14,9 @@ export const TODAY = '2027-01-08';
 /** 10:00 on `TODAY`, in the time zone of the test run. */
 export const NOW = getInstantMs(TODAY, '10:00');
 
+export const LOCATION_TASK_ID = 'location-task-1';
+export const LINKED_TASK_ID = `linked:${LOCATION_TASK_ID}`;
+
 export const POST_OFFICE_POINT = { latitude: 51.5, longitude: -0.12 };
 export const INSIDE_POSITION = { ...POST_OFFICE_POINT, accuracyM: 10 };
 /** 3.3 km north of `POST_OFFICE_POINT`. */
@@ -56,7 +59,7 @@ export function buildLocationTask(overrides: Partial<LocationTask> = {}): Locati
   return {
     ...createLocationTaskDraft(POST_OFFICE_POINT, 'Post Office'),
     ...INITIAL_ALERT_STATE,
-    id: 'location-task-1',
+    id: LOCATION_TASK_ID,
     details: 'Collect parcel\nBring photo ID',
     insideState: 'outside',
     monitoringAutoStopped: false,
@@ -85,11 +88,11 @@ export function buildLocationTasks(
 /** Builds the linked task of the default location task. */
 export function buildLinkedTask(overrides: Partial<Task> = {}): Task {
   return buildTask({
-    id: 'linked-task-1',
+    id: LINKED_TASK_ID,
     title: 'Collect parcel',
     note: 'Bring photo ID',
     source: 'location',
-    locationTaskId: 'location-task-1',
+    locationTaskId: LOCATION_TASK_ID,
     sortOrder: -1,
     ...overrides,
   });
@@ -116,7 +119,7 @@ export function buildSchedule(overrides: Partial<Schedule> = {}): Schedule {
 }
 
 export function buildTransition(overrides: Partial<GeofenceTransition> = {}): GeofenceTransition {
-  return { locationTaskId: 'location-task-1', type: 'enter', occurredAt: NOW, ...overrides };
+  return { locationTaskId: LOCATION_TASK_ID, type: 'enter', occurredAt: NOW, ...overrides };
 }
 
 export function buildConditions(overrides: Partial<AlertConditions> = {}): AlertConditions {

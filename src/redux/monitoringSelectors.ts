@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { canPostNotifications } from '../domain/alertConditions';
 import { MINUTE_MS } from '../domain/duration';
 import type { PositionFix } from '../domain/geo';
 import {
@@ -9,6 +10,8 @@ import {
 } from '../domain/monitoringStatus';
 import { selectConditions } from './slices/deviceSlice';
 import { selectLocationTasks, selectRegistrations } from './slices/locationTasksSlice';
+import { selectSchedules } from './slices/schedulesSlice';
+import { selectOpenTasks } from './slices/tasksSlice';
 import type { RootState } from './store';
 
 export const POSITION_MAX_AGE_MS = 10 * MINUTE_MS;
@@ -39,10 +42,24 @@ export function selectMonitoredCount(state: RootState): number {
   return selectMonitoredLocationTasks(state).length;
 }
 
-/** Why at least one location task whose switch is on cannot alert. */
-export function selectMonitoringFailure(state: RootState): MonitoringFailure | undefined {
-  return [...selectMonitoringStatuses(state).values()].find(isMonitoringFailure);
-}
+const selectHasTimedReminder = createSelector(
+  [selectOpenTasks, selectSchedules],
+  (openTasks, schedules) =>
+    openTasks.some(task => task.reminderTime !== null) ||
+    schedules.some(({ active, notify }) => active && notify),
+);
+
+/** Why a monitored location task or a timed reminder cannot alert, if there is one that cannot. */
+export const selectAlertFailure = createSelector(
+  [selectMonitoringStatuses, selectHasTimedReminder, selectConditions],
+  (statuses, hasTimedReminder, conditions): MonitoringFailure | undefined => {
+    const monitoringFailure = [...statuses.values()].find(isMonitoringFailure);
+    if (monitoringFailure || !hasTimedReminder || !conditions || canPostNotifications(conditions)) {
+      return monitoringFailure;
+    }
+    return conditions.notificationsAllowed ? 'channel-blocked' : 'notifications-denied';
+  },
+);
 
 /** The latest position, while it is recent enough to show a distance. */
 export function selectRecentPosition({ app, device }: RootState): PositionFix | null {

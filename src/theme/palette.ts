@@ -25,6 +25,7 @@ const LIGHT_COLORS = {
   scrim: '#0B110D80',
   thumb: '#FFFFFF',
   userLocation: '#2563EB',
+  transparent: '#00000000',
 };
 
 const DARK_COLORS: typeof LIGHT_COLORS = {

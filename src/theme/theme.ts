@@ -2,19 +2,10 @@ import type { ViewStyle } from 'react-native';
 import type { Accent } from '../domain/settings';
 import { createPalette, type ColorScheme, type Palette } from './palette';
 
-export type Tone = 'neutral' | 'primary' | 'schedule' | 'warning' | 'error';
-
-export interface ToneColors {
-  background: string;
-  foreground: string;
-}
-
 export interface Theme {
   colorScheme: ColorScheme;
   accent: Accent;
   colors: Palette;
-  /** Tinted fills with their text colour, for badges, tiles, banners and tonal buttons. */
-  tones: Record<Tone, ToneColors>;
   elevation: { card: ViewStyle; floating: ViewStyle };
 }
 
@@ -29,13 +20,6 @@ export function createTheme(colorScheme: ColorScheme, accent: Accent): Theme {
     colorScheme,
     accent,
     colors,
-    tones: {
-      neutral: { background: colors.surfaceVariant, foreground: colors.textSecondary },
-      primary: { background: colors.primaryContainer, foreground: colors.onPrimaryContainer },
-      schedule: { background: colors.scheduleContainer, foreground: colors.onScheduleContainer },
-      warning: { background: colors.warningContainer, foreground: colors.onWarningContainer },
-      error: { background: colors.errorContainer, foreground: colors.onErrorContainer },
-    },
     elevation:
       colorScheme === 'light'
         ? LIGHT_ELEVATION

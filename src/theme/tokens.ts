@@ -13,6 +13,7 @@ export const TEXT_VARIANTS = {
   headline: { fontFamily: FONTS.extraBold, fontSize: 27, lineHeight: 32, letterSpacing: -0.5 },
   editorTitle: { fontFamily: FONTS.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   heading: { fontFamily: FONTS.extraBold, fontSize: 19, lineHeight: 24, letterSpacing: -0.2 },
+  barTitle: { fontFamily: FONTS.extraBold, fontSize: 17.5, lineHeight: 22 },
   row: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 22 },
   button: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22 },

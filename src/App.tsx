@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ErrorToastHost } from './components/ErrorToast';
+import { useIncomingLinks, useOpenApp, useRefreshTimer } from './hooks/useAppLifecycle';
+import { useAppSelector } from './hooks/useAppStore';
+import { DependenciesContext } from './hooks/useDependencies';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { AppDependencies } from './platform/AppDependencies';
+import { selectDatabaseFailure, selectIsLoaded } from './redux/slices/appSlice';
+import { selectSettings } from './redux/slices/settingsSlice';
+import type { AppStore } from './redux/store';
+import { DatabaseErrorScreen } from './screens/DatabaseError/DatabaseErrorScreen';
+import { LaunchScreen } from './screens/Launch/LaunchScreen';
+import { ThemeProvider, useTheme } from './theme/ThemeProvider';
+
+interface AppProps {
+  store: AppStore;
+  dependencies: AppDependencies;
+}
+
+export function App({ store, dependencies }: AppProps): ReactNode {
+  return (
+    <Provider store={store}>
+      <DependenciesContext value={dependencies}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <LifecycleEffects />
+            <ThemedApp />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </DependenciesContext>
+    </Provider>
+  );
+}
+
+/** A component of its own, so that the state these hooks select renders no screen again. */
+function LifecycleEffects(): ReactNode {
+  useOpenApp();
+  useIncomingLinks();
+  useRefreshTimer();
+  return null;
+}
+
+function ThemedApp(): ReactNode {
+  const { themeMode, accent } = useAppSelector(selectSettings);
+  return (
+    <ThemeProvider themeMode={themeMode} accent={accent}>
+      <ThemedStatusBar />
+      <RootScreen />
+      <ErrorToastHost />
+    </ThemeProvider>
+  );
+}
+
+function ThemedStatusBar(): ReactNode {
+  return (
+    <StatusBar barStyle={useTheme().colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+  );
+}
+
+function RootScreen(): ReactNode {
+  const isLoaded = useAppSelector(selectIsLoaded);
+  const databaseFailure = useAppSelector(selectDatabaseFailure);
+  if (databaseFailure) {
+    return <DatabaseErrorScreen failure={databaseFailure} />;
+  }
+  return isLoaded ? <RootNavigator /> : <LaunchScreen />;
+}

@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import { RADII, SPACING } from '../theme/tokens';
+import { TONES, type Tone } from '../theme/tones';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export interface BadgeProps {
+  label: string;
+  /** Follows `label` after a dot, and stays whole when `label` is truncated. */
+  detail?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+}
+
+export function Badge({ label, detail, tone = 'neutral', icon }: BadgeProps): ReactNode {
+  const { background, foreground } = TONES[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: useTheme().colors[background] }]}>
+      {icon && <Icon icon={icon} color={foreground} size={12} strokeWidth={2.4} />}
+      <AppText variant="badge" color={foreground} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+      {detail !== undefined && (
+        <AppText variant="badge" color={foreground}>
+          · {detail}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2.5,
+    borderRadius: RADII.badge,
+  },
+  label: { flexShrink: 1 },
+});

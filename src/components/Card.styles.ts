@@ -1,0 +1,11 @@
+import { defineStyles } from '../theme/defineStyles';
+import { RADII, SPACING } from '../theme/tokens';
+
+export const useStyles = defineStyles(({ colors, elevation }) => ({
+  card: { backgroundColor: colors.surface, borderRadius: RADII.card },
+  resting: elevation.card,
+  floating: elevation.floating,
+  padded: { padding: SPACING.gutter, gap: SPACING.md },
+  separator: { height: 1, backgroundColor: colors.separator },
+  insetSeparator: { marginLeft: 66 },
+}));

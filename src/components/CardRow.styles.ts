@@ -1,0 +1,23 @@
+import { defineStyles } from '../theme/defineStyles';
+import { SPACING } from '../theme/tokens';
+
+export const useStyles = defineStyles(() => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: 56,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: 10,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
+  valueText: { flexShrink: 1 },
+}));

@@ -1,0 +1,87 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { Tone } from '../theme/tones';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { useStyles } from './CardRow.styles';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Switch } from './Switch';
+
+const MIN_TEXT_WIDTH = 96;
+
+interface RowContent {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  subtitle?: string;
+}
+
+/** `children` is the control at the row's end. It moves below the text when both do not fit. */
+export function CardRow({
+  icon,
+  tone,
+  title,
+  subtitle,
+  children,
+}: RowContent & { children?: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.content}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="row">{title}</AppText>
+          {subtitle !== undefined && (
+            <AppText variant="secondary" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** A row that opens a screen or a dialog, and shows the current `value`. */
+export function LinkRow({
+  value,
+  onPress,
+  ...content
+}: RowContent & { value?: string; onPress(): void }): ReactNode {
+  const styles = useStyles();
+  const label = [content.title, content.subtitle, value].filter(Boolean).join(', ');
+  return (
+    <AppPressable accessibilityLabel={label} onPress={() => onPress()}>
+      <CardRow {...content}>
+        <View style={styles.value}>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.valueText}
+          >
+            {value}
+          </AppText>
+          <Icon icon={ChevronRight} size={18} />
+        </View>
+      </CardRow>
+    </AppPressable>
+  );
+}
+
+export function SwitchRow({
+  isOn,
+  onChange,
+  ...content
+}: RowContent & { isOn: boolean; onChange(isOn: boolean): void }): ReactNode {
+  return (
+    <CardRow {...content}>
+      <Switch accessibilityLabel={content.title} isOn={isOn} onChange={onChange} />
+    </CardRow>
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DURATIONS_MS, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { useStyles } from './Dialog.styles';
+
+interface DialogProps {
+  title: string;
+  /** Called for a press on the scrim, Android Back and VoiceOver's escape gesture. */
+  onDismiss(): void;
+  /** The buttons, with the main one last. */
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** Shown for as long as it is mounted. */
+export function Dialog({ title, onDismiss, actions, children }: DialogProps): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // No native animation: iOS cannot close a modal screen while a dialog above it is still closing.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <Animated.View
+        entering={FadeIn.duration(DURATIONS_MS.fast)}
+        style={[
+          styles.scrim,
+          { paddingTop: top + SPACING.gutter, paddingBottom: bottom + SPACING.gutter },
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <View onAccessibilityEscape={onDismiss} style={styles.card}>
+          <AppText role="heading" variant="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      </Animated.View>
+    </Modal>
+  );
+}

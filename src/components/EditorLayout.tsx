@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { WRITE_ERROR } from '../hooks/useCommit';
+import { useEditorExit, type EditorOperation } from '../hooks/useEditorExit';
+import { CHROME_MAX_FONT_SCALE } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+import { useStyles } from './EditorLayout.styles';
+import { ScrollContent } from './ScrollContent';
+import { TitleBar } from './TitleBar';
+
+export interface EditorDeletion {
+  label: string;
+  /** Omit it for a deletion that can be undone. */
+  confirmation?: { title: string; message: string };
+  onDelete: EditorOperation;
+}
+
+interface EditorLayoutProps {
+  title: string;
+  isDirty: boolean;
+  canSave: boolean;
+  onSave: EditorOperation;
+  deletion?: EditorDeletion;
+  footnote?: string;
+  children: ReactNode;
+}
+
+/** The frame of a modal editor. Save is at the top, where the keyboard cannot cover it. */
+export function EditorLayout({
+  title,
+  isDirty,
+  canSave,
+  onSave,
+  deletion,
+  footnote,
+  children,
+}: EditorLayoutProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const exit = useEditorExit(isDirty);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  return (
+    // An edge-to-edge Android window does not shrink for the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.screen}
+    >
+      <TitleBar
+        isModal
+        title={title}
+        leading={
+          <Button
+            variant="text"
+            label="Cancel"
+            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+            onPress={navigation.goBack}
+            style={styles.cancel}
+          />
+        }
+        trailing={
+          <Button
+            label="Save"
+            isDisabled={!canSave}
+            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+            onPress={() => exit.submitOperation(onSave)}
+          />
+        }
+      />
+      {exit.hasFailed && (
+        <View style={styles.error}>
+          <Banner tone="error" {...WRITE_ERROR} />
+        </View>
+      )}
+      <ScrollContent>
+        {children}
+        {deletion && (
+          <Button
+            variant="destructiveText"
+            size="large"
+            icon={Trash}
+            label={deletion.label}
+            onPress={() =>
+              deletion.confirmation
+                ? setIsConfirmingDeletion(true)
+                : exit.submitOperation(deletion.onDelete)
+            }
+            style={styles.deleteButton}
+          />
+        )}
+        {footnote !== undefined && (
+          <AppText variant="secondary" color="textSecondary" style={styles.footnote}>
+            {footnote}
+          </AppText>
+        )}
+      </ScrollContent>
+
+      {isConfirmingDeletion && deletion?.confirmation && (
+        <ConfirmDialog
+          {...deletion.confirmation}
+          confirmLabel="Delete"
+          cancelLabel="Keep it"
+          onConfirm={() => {
+            setIsConfirmingDeletion(false);
+            exit.submitOperation(deletion.onDelete);
+          }}
+          onCancel={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+      {exit.isConfirmingDiscard && (
+        <ConfirmDialog
+          title="Discard changes?"
+          message="What you changed here has not been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={exit.confirmDiscard}
+          onCancel={exit.cancelDiscard}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}

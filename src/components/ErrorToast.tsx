@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { SPACING } from '../theme/tokens';
+import { Banner, type BannerText } from './Banner';
+
+const VISIBLE_MS = 7000;
+
+const TOAST_CONFIG: ToastConfig = {
+  error: ({ isVisible, text1 = '', text2, hide }) =>
+    isVisible && (
+      <View style={styles.toast}>
+        <Banner tone="error" title={text1} message={text2} onDismiss={hide} />
+      </View>
+    ),
+};
+
+export function showErrorToast({ title, message }: Required<BannerText>): void {
+  Toast.show({ text1: title, text2: message });
+  AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+}
+
+/** Mount it once, after the navigator. */
+export function ErrorToastHost(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Toast
+      type="error"
+      config={TOAST_CONFIG}
+      topOffset={top + SPACING.sm}
+      visibilityTime={VISIBLE_MS}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ toast: { width: '100%', paddingHorizontal: SPACING.gutter } });

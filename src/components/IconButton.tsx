@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import type { Palette } from '../theme/palette';
+import { TOUCH_TARGET } from '../theme/tokens';
+import { AppPressable } from './AppPressable';
+import { Icon } from './Icon';
+import { useStyles } from './IconButton.styles';
+
+const ICON_COLORS = {
+  plain: 'textSecondary',
+  header: 'onPrimaryContainer',
+  surface: 'text',
+  floating: 'text',
+  filled: 'onPrimary',
+} satisfies Record<string, keyof Palette>;
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  accessibilityLabel: string;
+  onPress(): void;
+  variant?: keyof typeof ICON_COLORS;
+  color?: keyof Palette;
+  diameter?: number;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  variant = 'plain',
+  color = ICON_COLORS[variant],
+  diameter = 44,
+  isDisabled = false,
+}: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <AppPressable
+      accessibilityLabel={accessibilityLabel}
+      disabled={isDisabled}
+      hitSlop={Math.max(0, (TOUCH_TARGET - diameter) / 2)}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        styles[variant],
+        { width: diameter, height: diameter },
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Icon icon={icon} color={color} size={21} />
+    </AppPressable>
+  );
+}
