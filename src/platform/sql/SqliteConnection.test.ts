@@ -69,6 +69,13 @@ test.each([
   expect(failure).toBe(expectedFailure);
 });
 
+test('reports corruption in a file that opened without an error', async () => {
+  const damagedBytes = new Uint8Array(4096).fill(7);
+  NativeModules.SQLite = new FakeSqliteModule(await createFakeSqlDriver(damagedBytes));
+
+  expect(await connection.execute('SELECT 2').catch(getDatabaseFailure)).toBe('corrupt');
+});
+
 test('refuses a temporary database', async () => {
   sqliteModule.filePath = '';
 
