@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { logError } from '../../utils/errors';
+import { logRejection } from '../../utils/errors';
 import type { AppLifecycle } from './AppLifecycle';
 
 /**
@@ -14,7 +14,7 @@ export const deviceAppLifecycle: AppLifecycle = {
     let previousState = AppState.currentState;
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active' && previousState !== 'active') {
-        listener().catch(error => logError('Foreground listener', error));
+        logRejection('Foreground listener', listener());
       }
       previousState = state;
     });

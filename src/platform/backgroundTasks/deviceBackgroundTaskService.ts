@@ -1,7 +1,7 @@
 import { AppRegistry } from 'react-native';
 import BackgroundFetch, { type BackgroundFetchConfig } from 'react-native-background-fetch';
 import type { Spec as SystemModule } from '../../specs/NativeWaylistSystem';
-import { logError } from '../../utils/errors';
+import { logError, logRejection } from '../../utils/errors';
 import type { BackgroundTaskReason, BackgroundTaskService } from './BackgroundTaskService';
 
 /** The Android worker starts the task by this name. */
@@ -24,7 +24,7 @@ export function createDeviceBackgroundTaskService(
     onTask(handler) {
       // React Native never reports a rejected headless task as finished.
       const runTask = ({ reason }: { reason: BackgroundTaskReason }): Promise<void> =>
-        handler(reason).catch(error => logError(`Background task ${reason}`, error));
+        logRejection(`Background task ${reason}`, handler(reason));
 
       AppRegistry.registerHeadlessTask(HEADLESS_TASK_NAME, () => runTask);
       registerBackgroundFetch(() => runTask({ reason: 'fetch' }));

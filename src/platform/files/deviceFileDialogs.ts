@@ -6,7 +6,7 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import { Dirs, FileSystem } from 'react-native-file-access';
-import { logError } from '../../utils/errors';
+import { logRejection } from '../../utils/errors';
 import type { FileDialogs } from './FileDialogs';
 
 export const deviceFileDialogs: FileDialogs = {
@@ -26,9 +26,7 @@ export const deviceFileDialogs: FileDialogs = {
       }
       return documents !== null;
     } finally {
-      await FileSystem.unlink(temporaryPath).catch(error =>
-        logError('Deleting the temporary file', error),
-      );
+      await logRejection('Deleting the temporary file', FileSystem.unlink(temporaryPath));
     }
   },
 

@@ -1,6 +1,6 @@
 import type { TransitionType } from '../../domain/locationTask';
 import type { NativeTransition, Spec as GeofenceModule } from '../../specs/NativeWaylistGeofence';
-import { logError } from '../../utils/errors';
+import { logRejection } from '../../utils/errors';
 import type { GeofenceService, QueuedTransition } from './GeofenceService';
 
 export function createDeviceGeofenceService(geofenceModule: GeofenceModule): GeofenceService {
@@ -12,9 +12,7 @@ export function createDeviceGeofenceService(geofenceModule: GeofenceModule): Geo
 
     onTransition(listener) {
       geofenceModule.onTransition(transition =>
-        listener(convertTransition(transition)).catch(error =>
-          logError('Transition listener', error),
-        ),
+        logRejection('Transition listener', listener(convertTransition(transition))),
       );
     },
 

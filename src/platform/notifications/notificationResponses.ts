@@ -1,7 +1,7 @@
 import notifee, { EventType, type Event, type EventDetail } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { listNotificationActions } from '../../domain/notification';
-import { logError } from '../../utils/errors';
+import { logError, logRejection } from '../../utils/errors';
 import { readLocalNotification } from './notifeePayload';
 import type { NotificationResponse } from './NotificationService';
 
@@ -25,10 +25,7 @@ export function subscribeToResponses(
     if (!deliveriesByKey.has(key)) {
       const action = listNotificationActions(target).find(item => item.id === pressAction.id);
       const delivery = listener({ actionId: action?.id ?? 'open', notificationId: id, target });
-      deliveriesByKey.set(
-        key,
-        delivery.catch(error => logError('Response listener', error)),
-      );
+      deliveriesByKey.set(key, logRejection('Response listener', delivery));
     }
     await deliveriesByKey.get(key);
   }

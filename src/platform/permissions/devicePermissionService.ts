@@ -5,7 +5,7 @@ import {
   type PermissionStatus,
 } from 'react-native-permissions';
 import type { Spec as SystemModule } from '../../specs/NativeWaylistSystem';
-import { logError } from '../../utils/errors';
+import { logRejection } from '../../utils/errors';
 import type { LocationPermission } from './LocationPermission';
 import { getNotificationConditions } from './notificationConditions';
 import type { Permission, PermissionService } from './PermissionService';
@@ -60,9 +60,7 @@ export function createDevicePermissionService(
       // Android's quick settings take only the window focus. Control Centre makes an iOS app
       // inactive, so `AppLifecycle.onForeground` reports the return from it.
       if (Platform.OS === 'android') {
-        AppState.addEventListener('focus', () =>
-          listener().catch(error => logError('Conditions listener', error)),
-        );
+        AppState.addEventListener('focus', () => logRejection('Conditions listener', listener()));
       }
     },
   };
