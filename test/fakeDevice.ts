@@ -139,5 +139,5 @@ export async function readOpenTitles(device: FakeDevice): Promise<string[]> {
 
 /** For a test that causes a failure on purpose. Any logged error otherwise fails the test. */
 export function allowLoggedErrors(): void {
-  jest.spyOn(console, 'warn').mockImplementation();
+  console.warn = () => {};
 }
