@@ -3,7 +3,6 @@ import { BackHandler } from 'react-native';
 import { App } from '../src/App';
 import type { GeofenceTransition } from '../src/domain/geofenceTransition';
 import { getInstantMs } from '../src/domain/localTime';
-import { buildTransition } from './factories';
 import {
   createFakeDevice,
   killProcess,
@@ -14,6 +13,7 @@ import {
   type FakeDevice,
   type TestApp,
 } from './fakeDevice';
+import { advanceDeviceTime, deliverTransition } from './storeActions';
 
 type Name = string | RegExp;
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
@@ -93,7 +93,7 @@ export function confirmPicker(value: string): Promise<void> {
 }
 
 export function advanceClock(app: TestApp, durationMs: number): Promise<void> {
-  return performAction(() => setDeviceTime(app, app.clock.getNowMs() + durationMs));
+  return performAction(() => advanceDeviceTime(app, durationMs));
 }
 
 export function setClock(app: TestApp, date: string, time: string): Promise<void> {
@@ -109,6 +109,5 @@ export function emitTransition(
   app: TestApp,
   overrides: Partial<GeofenceTransition> = {},
 ): Promise<void> {
-  const transition = buildTransition({ occurredAt: app.clock.getNowMs(), ...overrides });
-  return performAction(() => app.geofenceService.emitTransition(transition));
+  return performAction(() => deliverTransition(app, overrides));
 }

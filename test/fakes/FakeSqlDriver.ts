@@ -50,7 +50,7 @@ export class FakeSqlDriver implements SqlDriver, DatabaseFile {
     this.replaceFile();
   }
 
-  /** Call it outside a transaction: sql.js exports by closing and reopening the connection. */
+  /** Throws inside a transaction. sql.js reopens the connection, which resets its pragmas. */
   exportFile(): Uint8Array {
     const fileBytes = this.database.export();
     this.database.run('PRAGMA foreign_keys = ON');

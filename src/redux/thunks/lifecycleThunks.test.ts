@@ -1,0 +1,92 @@
+import { buildLocationTask, buildSchedule, buildTasks } from '../../../test/factories';
+import {
+  allowLoggedErrors,
+  createFakeDevice,
+  startApp,
+  startProcess,
+} from '../../../test/fakeDevice';
+import { deliverTransition, respondToNotification } from '../../../test/storeActions';
+import { selectOpenTasks } from '../slices/tasksSlice';
+import { openApp } from './lifecycleThunks';
+
+const SEED_DATA = {
+  locationTasks: [buildLocationTask()],
+  schedules: [buildSchedule({ weekdays: [5] })],
+};
+
+test('tracks start, generation and transitions with only a duration', async () => {
+  const app = await startApp(SEED_DATA);
+
+  await deliverTransition(app);
+
+  expect(app.analytics.events).toEqual([
+    { event: 'schedule_generation', props: { durationMs: 0 } },
+    { event: 'app_start', props: { durationMs: 0 } },
+    { event: 'transition_handled', props: { durationMs: 0 } },
+  ]);
+});
+
+test('tracks nothing when performance data is turned off', async () => {
+  const app = await startApp({ ...SEED_DATA, settings: { analyticsEnabled: false } });
+
+  await deliverTransition(app);
+
+  expect(app.analytics.events).toEqual([]);
+});
+
+test('shows a push message as a local notification', async () => {
+  const app = await startApp();
+
+  await app.pushService.deliverMessage({ id: '1', title: 'Hello', body: 'A test message' });
+
+  expect(app.notificationService.posted).toMatchObject([
+    { title: 'Hello', body: 'A test message' },
+  ]);
+});
+
+test('opens the list on a full disk', async () => {
+  allowLoggedErrors();
+  const tasks = buildTasks(['Buy milk']);
+  const app = await startProcess(await createFakeDevice({ tasks }));
+  app.sqlDriver.setWritesFailing(true);
+
+  await app.store.dispatch(openApp());
+
+  expect(selectOpenTasks(app.store.getState())).toEqual(tasks);
+});
+
+test('requests no position while no place is monitored', async () => {
+  const app = await startApp();
+
+  await app.backgroundTaskService.startTask('geofencesLost');
+
+  expect(app.locationProvider.requestCount).toBe(0);
+});
+
+test('requests no position during background fetch', async () => {
+  const app = await startApp(SEED_DATA);
+  app.locationProvider.requestCount = 0;
+
+  await app.backgroundTaskService.startTask('fetch');
+
+  expect(app.locationProvider.requestCount).toBe(0);
+});
+
+test('refreshes the widget after a notification action', async () => {
+  const app = await startProcess(await startApp(SEED_DATA));
+  await deliverTransition(app);
+  app.widgetBridge.refreshCount = 0;
+
+  await respondToNotification(app, 'done');
+
+  expect(app.widgetBridge.refreshCount).toBe(1);
+});
+
+test('does not refresh the widget from a widget task that changed nothing', async () => {
+  const app = await startApp(SEED_DATA);
+  app.widgetBridge.refreshCount = 0;
+
+  await app.backgroundTaskService.startTask('widget');
+
+  expect(app.widgetBridge.refreshCount).toBe(0);
+});
