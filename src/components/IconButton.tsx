@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import type { Palette } from '../theme/palette';
+import { useTheme } from '../theme/ThemeProvider';
 import { TOUCH_TARGET } from '../theme/tokens';
 import { AppPressable } from './AppPressable';
 import { Icon } from './Icon';
@@ -22,6 +24,8 @@ interface IconButtonProps {
   color?: keyof Palette;
   diameter?: number;
   isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
 }
 
 export function IconButton({
@@ -32,12 +36,15 @@ export function IconButton({
   color = ICON_COLORS[variant],
   diameter = 44,
   isDisabled = false,
+  isBusy = false,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <AppPressable
       accessibilityLabel={accessibilityLabel}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       hitSlop={Math.max(0, (TOUCH_TARGET - diameter) / 2)}
       onPress={() => onPress()}
       style={[
@@ -47,7 +54,11 @@ export function IconButton({
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon icon={icon} color={color} size={21} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon icon={icon} color={color} size={21} />
+      )}
     </AppPressable>
   );
 }

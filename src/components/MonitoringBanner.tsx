@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MonitoringRefusal } from '../domain/monitoringStatus';
@@ -7,30 +8,33 @@ import { useSystemSettings } from '../hooks/useSystemSettings';
 import { selectAlertFailure } from '../redux/monitoringSelectors';
 import { refusalCleared, selectRefusedMonitoring } from '../redux/slices/locationTasksSlice';
 import { Banner, type BannerAction } from './Banner';
-import { MONITORING_MESSAGES } from './monitoringMessages';
+import { MONITORING_MESSAGES, type MonitoringMessage } from './monitoringMessages';
 
-interface CauseBannerProps {
-  cause: MonitoringRefusal;
+interface BannerOptions {
+  icon?: LucideIcon;
   extraActions?: BannerAction[];
   onDismiss?(): void;
 }
 
-/** Explains `cause`, with a button to the system settings that fix it. */
-export function CauseBanner({ cause, extraActions = [], onDismiss }: CauseBannerProps): ReactNode {
+/** A warning, with a button to `settingsPage` if there is one. */
+export function SettingsBanner({
+  settingsPage,
+  extraActions = [],
+  ...bannerProps
+}: MonitoringMessage & BannerOptions): ReactNode {
   const openSystemSettings = useSystemSettings();
-  const { title, message, settingsPage } = MONITORING_MESSAGES[cause];
   const actions = settingsPage
     ? [{ label: 'Open settings', onPress: () => openSystemSettings(settingsPage) }]
     : [];
-  return (
-    <Banner
-      tone="warning"
-      title={title}
-      message={message}
-      actions={[...actions, ...extraActions]}
-      onDismiss={onDismiss}
-    />
-  );
+  return <Banner tone="warning" actions={[...actions, ...extraActions]} {...bannerProps} />;
+}
+
+/** Explains `cause`, with a button to the system settings that fix it. */
+export function CauseBanner({
+  cause,
+  ...options
+}: { cause: MonitoringRefusal } & BannerOptions): ReactNode {
+  return <SettingsBanner {...MONITORING_MESSAGES[cause]} {...options} />;
 }
 
 /** Says why monitoring was just refused, or else why a reminder that is set cannot ring. */

@@ -2,7 +2,7 @@ import { MAX_MONITORED_COUNT } from '../domain/locationTask';
 import type { MonitoringRefusal } from '../domain/monitoringStatus';
 import type { SystemSettingsPage } from '../platform/permissions/PermissionService';
 
-interface MonitoringMessage {
+export interface MonitoringMessage {
   /** The cause, in a few words. */
   title: string;
   /** The fix. */

@@ -1,6 +1,162 @@
-import type { ReactNode } from 'react';
-import { TabHeader } from '../../components/TabHeader';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { GeoPoint } from '../../domain/geo';
+import type { LocationTask } from '../../domain/locationTask';
+import {
+  createMapRegion,
+  DEFAULT_MAP_REGION,
+  getCircleZoom,
+  getRegionCenter,
+} from '../../domain/mapRegion';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useTabBarLayout } from '../../hooks/useTabBarLayout';
+import type { TabScreenProps } from '../../navigation/routes';
+import { selectLocationTasks } from '../../redux/slices/locationTasksSlice';
+import { EmptyMapHint } from './EmptyMapHint';
+import { LocationTaskCard } from './LocationTaskCard';
+import { LocationTaskList } from './LocationTaskList';
+import { MapBanner } from './MapBanner';
+import { MapButtons } from './MapButtons';
+import { MapOverlay } from './MapOverlay';
+import { MapSearchBar } from './MapSearchBar';
+import { PinMap } from './PinMap';
+import type { NewPlace } from './searchQuery';
+import { SearchResults } from './SearchResults';
+import { useCardSelection } from './useCardSelection';
+import { useIsScreenVisible } from './useIsScreenVisible';
+import { useMapCamera } from './useMapCamera';
+import { useMapRequests } from './useMapRequests';
+import { useUserLocator } from './useUserLocator';
 
-export function MapScreen(): ReactNode {
-  return <TabHeader title="Map" subtitle="" />;
+const SELECTED_CIRCLE_DIAMETER_DP = 184;
+
+export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
+  const { deviceInfo, haptics } = useDependencies();
+  const { clearance } = useTabBarLayout();
+  const isEmpty = useAppSelector(state => selectLocationTasks(state).length === 0);
+  const [mapAvailability] = useState(() => deviceInfo.getMapAvailability());
+  const [query, setQuery] = useState('');
+  const [isListChosen, setIsListChosen] = useState(false);
+  const [padding, setPadding] = useState({ top: 0, bottom: 0 });
+  const isVisible = useIsScreenVisible();
+  const locator = useUserLocator();
+  const camera = useMapCamera();
+  const { selected, setSelection } = useCardSelection(camera, padding);
+
+  const isMapAvailable = mapAvailability === 'available';
+  const isMapShown = isMapAvailable && !isListChosen;
+  const isSearching = query.trim() !== '';
+
+  function closeSearch(): void {
+    Keyboard.dismiss();
+    setQuery('');
+  }
+
+  function closeSearchAndCard(): void {
+    closeSearch();
+    setSelection(null);
+  }
+
+  function closeTopLayer(): void {
+    if (isSearching) {
+      closeSearch();
+    } else {
+      closeSearchAndCard();
+      setIsListChosen(false);
+    }
+  }
+
+  function toggleList(): void {
+    closeSearchAndCard();
+    setIsListChosen(!isListChosen);
+  }
+
+  function openCard(locationTaskId: string, zoom = camera.region?.zoom): void {
+    closeSearch();
+    setIsListChosen(false);
+    setSelection({ locationTaskId, zoom });
+  }
+
+  function zoomToLocationTask(locationTask: LocationTask): void {
+    openCard(locationTask.id, getCircleZoom(locationTask, SELECTED_CIRCLE_DIAMETER_DP));
+  }
+
+  function openNewPlace(newPlace: NewPlace, zoom?: number): void {
+    closeSearchAndCard();
+    camera.moveCamera(createMapRegion(newPlace.point, zoom));
+    navigation.navigate('LocationTaskEdit', newPlace);
+  }
+
+  function handleLongPress(point: GeoPoint): void {
+    haptics.trigger('mediumImpact');
+    closeSearchAndCard();
+    navigation.navigate('LocationTaskEdit', { point });
+  }
+
+  useAndroidBack(isSearching || selected !== undefined || isListChosen, closeTopLayer);
+  useMapRequests({ onSelect: zoomToLocationTask, onAdd: openNewPlace, onSearch: setQuery });
+
+  return (
+    <View style={[styles.screen, { paddingBottom: clearance }]}>
+      {isMapShown && isVisible && (
+        <PinMap
+          camera={camera}
+          selectedId={selected?.id}
+          padding={padding}
+          showsUserLocation={locator.hasLocationAccess}
+          onPress={closeTopLayer}
+          onLongPress={handleLongPress}
+          onPinPress={openCard}
+        />
+      )}
+      <MapSearchBar
+        query={query}
+        onChangeQuery={setQuery}
+        isListShown={!isMapShown}
+        onToggleList={isMapAvailable ? toggleList : undefined}
+      />
+      {!isMapShown && !isSearching && (
+        <LocationTaskList
+          mapAvailability={mapAvailability}
+          padding={padding}
+          onSelect={zoomToLocationTask}
+        />
+      )}
+      {isSearching ? (
+        <SearchResults
+          text={query}
+          origin={getRegionCenter(camera.region ?? DEFAULT_MAP_REGION)}
+          isMapAvailable={isMapAvailable}
+          onSelect={zoomToLocationTask}
+          onAdd={openNewPlace}
+        />
+      ) : (
+        <MapOverlay
+          banner={<MapBanner locator={locator} isCardOpen={selected !== undefined} />}
+          buttons={
+            <MapButtons
+              camera={camera}
+              locator={locator}
+              isMapShown={isMapShown}
+              onAdd={openNewPlace}
+            />
+          }
+          onPaddingChange={setPadding}
+        >
+          {isEmpty && isMapShown && <EmptyMapHint />}
+          {selected && (
+            <LocationTaskCard
+              key={selected.id}
+              locationTask={selected}
+              onClose={closeSearchAndCard}
+            />
+          )}
+        </MapOverlay>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,6 +1,93 @@
-import type { ReactNode } from 'react';
-import { TabHeader } from '../../components/TabHeader';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { IconIllustration, MarkIllustration } from '../../components/Illustration';
+import { TitleBar } from '../../components/TitleBar';
+import { useSystemSettings } from '../../hooks/useSystemSettings';
+import type { RootScreenProps } from '../../navigation/routes';
+import { SPACING } from '../../theme/tokens';
+import { useStyles } from './PermissionsScreen.styles';
+import { PERMISSION_STEPS } from './permissionSteps';
+import { STEP_ROWS, StepChecklist } from './StepChecklist';
+import { usePermissionFlow } from './usePermissionFlow';
 
-export function PermissionsScreen(): ReactNode {
-  return <TabHeader title="Permissions" subtitle="" />;
+export function PermissionsScreen({ navigation }: RootScreenProps<'Permissions'>): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const openSystemSettings = useSystemSettings();
+  const { missingPermissions, permission, phase, title, message, isPrompting, showPrompt } =
+    usePermissionFlow();
+  const isComplete = missingPermissions.length === 0;
+  const isRefused = phase !== 'explanation';
+  const settingsAction = {
+    label: 'Open settings',
+    onPress: () => openSystemSettings(permission === 'notifications' ? 'notifications' : 'app'),
+  };
+
+  useEffect(() => {
+    if (isComplete) {
+      navigation.goBack();
+    }
+  }, [isComplete, navigation]);
+
+  // A screen reader's focus stays on the button while the step changes.
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`),
+    [message, title],
+  );
+
+  return (
+    <>
+      <TitleBar
+        isModal
+        isSubdued
+        title={`Step ${PERMISSION_STEPS.indexOf(permission) + 1} of ${PERMISSION_STEPS.length}`}
+        leading={
+          <IconButton
+            variant="surface"
+            icon={X}
+            accessibilityLabel="Close"
+            onPress={navigation.goBack}
+          />
+        }
+      />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {isRefused ? (
+          <IconIllustration icon={STEP_ROWS[permission].icon} tone="warning" />
+        ) : (
+          <MarkIllustration />
+        )}
+        <View style={styles.explanation}>
+          <AppText role="heading" variant="headline" style={styles.centeredText}>
+            {title}
+          </AppText>
+          <AppText color="textSecondary" style={styles.centeredText}>
+            {message}
+          </AppText>
+        </View>
+        <StepChecklist missingPermissions={missingPermissions} isRefused={isRefused} />
+      </ScrollView>
+
+      <View style={[styles.actions, { paddingBottom: Math.max(bottom, SPACING.xs) }]}>
+        {phase === 'blocked' ? (
+          <Button size="large" {...settingsAction} />
+        ) : (
+          <Button
+            size="large"
+            label={isRefused ? 'Try again' : 'Continue'}
+            isBusy={isPrompting}
+            onPress={showPrompt}
+          />
+        )}
+        <View style={styles.secondaryActions}>
+          {phase === 'denied' && <Button variant="text" size="large" {...settingsAction} />}
+          <Button variant="text" size="large" label="Not now" onPress={navigation.goBack} />
+        </View>
+      </View>
+    </>
+  );
 }

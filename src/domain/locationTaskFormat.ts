@@ -1,0 +1,48 @@
+import { formatInlineDate, formatTime } from './dateFormat';
+import type { GeoPoint } from './geo';
+import { MAX_MONITORED_COUNT, type AlertWindow } from './locationTask';
+import { formatNumber } from './numberFormat';
+import { describeRule } from './recurrenceSummary';
+
+/** "1,500 m" */
+export function formatRadius(radiusM: number): string {
+  return `${formatNumber(radiusM)} m`;
+}
+
+/** "51.50000, -0.12000" */
+export function formatCoordinates({ latitude, longitude }: GeoPoint): string {
+  return `${latitude.toFixed(5)}, ${longitude.toFixed(5)}`;
+}
+
+/** "3 of 20 places monitored" */
+export function formatMonitoredCount(monitoredCount: number): string {
+  return `${monitoredCount} of ${MAX_MONITORED_COUNT} places monitored`;
+}
+
+/** Joins the phrases that are present with a dot. */
+export function joinPhrases(phrases: (string | false | null | undefined)[]): string {
+  return phrases.filter(Boolean).join(' · ');
+}
+
+/** "From Thu 14 Jan · Weekdays · 09:00–17:00". Empty if the window is always open. */
+export function describeAlertWindow(
+  { activeFromDate, activeWeekdays, activeStartTime, activeEndTime }: AlertWindow,
+  today: string,
+  uses24HourClock: boolean,
+): string {
+  return joinPhrases([
+    activeFromDate && `From ${formatInlineDate(activeFromDate, today)}`,
+    activeWeekdays.length < 7 &&
+      describeRule({
+        frequency: 'weekly',
+        weekdays: activeWeekdays,
+        interval: 1,
+        dayOfMonth: 1,
+        month: null,
+        startDate: today,
+      }),
+    activeStartTime &&
+      activeEndTime &&
+      `${formatTime(activeStartTime, uses24HourClock)}–${formatTime(activeEndTime, uses24HourClock)}`,
+  ]);
+}

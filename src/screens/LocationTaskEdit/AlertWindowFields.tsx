@@ -1,0 +1,106 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Separator } from '../../components/Card';
+import { CardRow, SwitchRow } from '../../components/CardRow';
+import { InlineNote } from '../../components/InlineNote';
+import { PickerButton } from '../../components/PickerButton';
+import { WeekdayPicker } from '../../components/WeekdayPicker';
+import { addDays } from '../../domain/calendarDate';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectToday } from '../../redux/slices/appSlice';
+import { SPACING } from '../../theme/tokens';
+import { validateAlertWindow } from './draftValidation';
+import type { DraftFieldProps } from './useLocationTaskDraft';
+
+const DEFAULT_HOURS = { activeStartTime: '09:00', activeEndTime: '17:00' };
+const WHOLE_DAY = { activeStartTime: null, activeEndTime: null };
+
+export function AlertWindowFields({ draft, onChange }: DraftFieldProps): ReactNode {
+  const today = useAppSelector(selectToday);
+  const { activeFromDate, activeWeekdays, activeStartTime, activeEndTime } = draft;
+  const errorMessage = validateAlertWindow(draft);
+
+  return (
+    <>
+      <SwitchRow
+        icon={Calendar}
+        title="Only from a date"
+        isOn={activeFromDate !== null}
+        onChange={isOn => onChange({ activeFromDate: isOn ? addDays(today, 1) : null })}
+      />
+      {activeFromDate !== null && (
+        <View style={styles.pickers}>
+          <PickerButton
+            mode="date"
+            title="First date"
+            value={activeFromDate}
+            onChange={date => onChange({ activeFromDate: date })}
+          />
+        </View>
+      )}
+      <Separator isInset />
+
+      <SwitchRow
+        icon={Clock}
+        title="Only at certain hours"
+        isOn={activeStartTime !== null}
+        onChange={isOn => onChange(isOn ? DEFAULT_HOURS : WHOLE_DAY)}
+      />
+      {activeStartTime !== null && activeEndTime !== null && (
+        <View style={styles.pickers}>
+          <PickerButton
+            mode="time"
+            title="Start time"
+            value={activeStartTime}
+            onChange={time => onChange({ activeStartTime: time })}
+          />
+          <AppText variant="secondary" color="textSecondary">
+            to
+          </AppText>
+          <PickerButton
+            mode="time"
+            title="End time"
+            value={activeEndTime}
+            onChange={time => onChange({ activeEndTime: time })}
+          />
+          {activeEndTime <= activeStartTime && (
+            <AppText variant="secondary" color="textSecondary">
+              the next day
+            </AppText>
+          )}
+        </View>
+      )}
+      <Separator isInset />
+
+      <CardRow icon={CalendarDays} title="On these days" />
+      <View style={styles.weekdays}>
+        <WeekdayPicker
+          weekdays={activeWeekdays}
+          onChange={weekdays => onChange({ activeWeekdays: weekdays })}
+        />
+        {errorMessage !== null && (
+          <InlineNote icon={CircleAlert} tone="error" text={errorMessage} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    // Aligned with the title of the row above.
+    paddingLeft: 66,
+    paddingRight: SPACING.gutter,
+    paddingBottom: SPACING.md,
+  },
+  weekdays: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: 0 },
+});

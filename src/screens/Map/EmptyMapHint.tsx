@@ -1,0 +1,20 @@
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { CardRow } from '../../components/CardRow';
+import { SPACING } from '../../theme/tokens';
+
+export const EMPTY_MAP_MESSAGE = 'Long-press the map to add a place reminder.';
+
+export function EmptyMapHint(): ReactNode {
+  return (
+    <Card isFloating style={styles.card}>
+      <CardRow icon={MapPinPlus} tone="primary" title={EMPTY_MAP_MESSAGE} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: SPACING.gutter, paddingVertical: SPACING.xs },
+});

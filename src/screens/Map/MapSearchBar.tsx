@@ -1,0 +1,56 @@
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/IconButton';
+import { SearchField } from '../../components/SearchField';
+import { SPACING } from '../../theme/tokens';
+
+interface MapSearchBarProps {
+  query: string;
+  onChangeQuery(query: string): void;
+  isListShown: boolean;
+  /** Omit it when there is no map to switch to. */
+  onToggleList?(): void;
+}
+
+export function MapSearchBar({
+  query,
+  onChangeQuery,
+  isListShown,
+  onToggleList,
+}: MapSearchBarProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { marginTop: top + SPACING.sm }]}>
+      <SearchField
+        placeholder="Search places"
+        query={query}
+        onChangeQuery={onChangeQuery}
+        style={styles.field}
+      />
+      {onToggleList && (
+        <IconButton
+          variant="floating"
+          icon={isListShown ? MapIcon : List}
+          accessibilityLabel={isListShown ? 'Show map' : 'Show list'}
+          diameter={52}
+          onPress={onToggleList}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: SPACING.gutter,
+    marginBottom: 10,
+  },
+  field: { flex: 1 },
+});
