@@ -17,6 +17,7 @@ export const useStyles = defineStyles(({ colors, elevation }) => ({
     backgroundColor: colors.surface,
     ...elevation.floating,
   },
+  fullHeight: { flexGrow: 1 },
   title: { margin: SPACING.lg, marginTop: SPACING.xl, marginBottom: SPACING.sm },
   content: { paddingHorizontal: SPACING.lg },
   actions: {

@@ -12,11 +12,19 @@ interface DialogProps {
   onDismiss(): void;
   /** The buttons, with the main one last. */
   actions: ReactNode;
+  /** Stays above the content. The dialog then fills the screen, so the keyboard cannot cover it. */
+  searchField?: ReactNode;
   children: ReactNode;
 }
 
 /** Shown for as long as it is mounted. */
-export function Dialog({ title, onDismiss, actions, children }: DialogProps): ReactNode {
+export function Dialog({
+  title,
+  onDismiss,
+  actions,
+  searchField,
+  children,
+}: DialogProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
 
@@ -39,11 +47,20 @@ export function Dialog({ title, onDismiss, actions, children }: DialogProps): Re
         ]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        <View onAccessibilityEscape={onDismiss} style={styles.card}>
+        <View
+          onAccessibilityEscape={onDismiss}
+          style={[styles.card, searchField !== undefined && styles.fullHeight]}
+        >
           <AppText role="heading" variant="heading" style={styles.title}>
             {title}
           </AppText>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {searchField}
+          <ScrollView
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           <View style={styles.actions}>{actions}</View>

@@ -1,23 +1,31 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING, TOUCH_TARGET } from '../theme/tokens';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { normalizeSearchText } from '../domain/text';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { Icon } from './Icon';
+import { useStyles } from './OptionDialog.styles';
+import { SearchField } from './SearchField';
+
+const MIN_SEARCHABLE_COUNT = 10;
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
 
 interface OptionDialogProps<Value> {
   title: string;
-  options: { value: Value; label: string }[];
+  options: Option<Value>[];
   value: Value;
   onSelect(value: Value): void;
   /** Also called after a selection. */
   onClose(): void;
 }
 
+/** A single choice from a list. A long list gets a search field. */
 export function OptionDialog<Value extends string | null>({
   title,
   options,
@@ -25,6 +33,11 @@ export function OptionDialog<Value extends string | null>({
   onSelect,
   onClose,
 }: OptionDialogProps<Value>): ReactNode {
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const searchText = normalizeSearchText(query.trim());
+  const matches = options.filter(({ label }) => normalizeSearchText(label).includes(searchText));
+
   function selectOption(optionValue: Value): void {
     onClose();
     onSelect(optionValue);
@@ -34,43 +47,45 @@ export function OptionDialog<Value extends string | null>({
     <Dialog
       title={title}
       onDismiss={onClose}
+      searchField={
+        options.length >= MIN_SEARCHABLE_COUNT ? (
+          <SearchField
+            placeholder="Search by name"
+            query={query}
+            onChangeQuery={setQuery}
+            style={styles.searchField}
+          />
+        ) : undefined
+      }
       actions={<Button variant="text" label="Close" onPress={onClose} />}
     >
       <View role="radiogroup" aria-label={title}>
-        {options.map(option => {
-          const isSelected = option.value === value;
-          return (
-            <AppPressable
-              key={String(option.value)}
-              role="radio"
-              accessibilityLabel={option.label}
-              aria-checked={isSelected}
-              onPress={() => selectOption(option.value)}
-              style={styles.option}
-            >
-              <Icon
-                icon={isSelected ? CircleCheck : Circle}
-                color={isSelected ? 'primary' : 'outline'}
-                size={24}
-              />
-              <AppText variant="row" style={styles.label}>
-                {option.label}
-              </AppText>
-            </AppPressable>
-          );
-        })}
+        {matches.map(option => (
+          <AppPressable
+            key={String(option.value)}
+            role="radio"
+            accessibilityLabel={[option.label, option.description].filter(Boolean).join(', ')}
+            aria-checked={option.value === value}
+            onPress={() => selectOption(option.value)}
+            style={styles.option}
+          >
+            <View style={[styles.radio, option.value === value && styles.selectedRadio]} />
+            <View style={styles.text}>
+              <AppText variant="row">{option.label}</AppText>
+              {option.description !== undefined && (
+                <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+                  {option.description}
+                </AppText>
+              )}
+            </View>
+          </AppPressable>
+        ))}
       </View>
+      {matches.length === 0 && (
+        <AppText aria-live="polite" color="textSecondary" style={styles.emptyMessage}>
+          Nothing matches “{query.trim()}”.
+        </AppText>
+      )}
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: TOUCH_TARGET,
-    paddingVertical: SPACING.xs,
-  },
-  label: { flex: 1 },
-});

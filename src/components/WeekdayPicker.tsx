@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { listWeekdaysFrom, WEEKDAY_NAMES } from '../domain/dateFormat';
 import { useAppSelector } from '../hooks/useAppStore';
 import { selectFirstWeekday } from '../redux/slices/deviceSlice';
-import { SPACING } from '../theme/tokens';
 import { Choice } from './Choice';
+import { ChoiceGrid } from './ChoiceGrid';
 
 interface WeekdayPickerProps {
   /** In ascending order, where 0 is Sunday. */
@@ -24,7 +23,12 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
   }
 
   return (
-    <View style={styles.row}>
+    <ChoiceGrid
+      role="group"
+      accessibilityLabel="Days of the week"
+      maxColumnCount={7}
+      labelWidth={22}
+    >
       {listWeekdaysFrom(firstWeekday).map(weekday => (
         <Choice
           key={weekday}
@@ -36,15 +40,6 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
           onPress={() => toggleWeekday(weekday)}
         />
       ))}
-    </View>
+    </ChoiceGrid>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: SPACING.sm,
-  },
-});

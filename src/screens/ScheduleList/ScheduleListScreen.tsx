@@ -1,6 +1,85 @@
-import type { ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { IconIllustration } from '../../components/Illustration';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionLabel } from '../../components/Section';
 import { TabHeader } from '../../components/TabHeader';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useTabBarLayout } from '../../hooks/useTabBarLayout';
+import type { TabScreenProps } from '../../navigation/routes';
+import { selectToday } from '../../redux/slices/appSlice';
+import { selectSchedules } from '../../redux/slices/schedulesSlice';
+import { SPACING } from '../../theme/tokens';
+import { listScheduleItems, type ScheduleListItem } from './scheduleItems';
+import { summarizeSchedules } from './scheduleLabels';
+import { ScheduleRow } from './ScheduleRow';
 
-export function ScheduleListScreen(): ReactNode {
-  return <TabHeader title="ScheduleList" subtitle="" />;
+function renderItem({ item }: { item: ScheduleListItem }): ReactElement {
+  return item.type === 'schedule' ? (
+    <ScheduleRow item={item} />
+  ) : (
+    <View style={styles.heading}>
+      <SectionLabel label={item.label} />
+    </View>
+  );
 }
+
+export function ScheduleListScreen({ navigation }: TabScreenProps<'Schedule'>): ReactNode {
+  const schedules = useAppSelector(selectSchedules);
+  const today = useAppSelector(selectToday);
+  const { clearance } = useTabBarLayout();
+  const items = useMemo(() => listScheduleItems(schedules), [schedules]);
+
+  function openNewSchedule(): void {
+    navigation.navigate('ScheduleEdit');
+  }
+
+  return (
+    <View style={styles.screen}>
+      <TabHeader
+        title="Schedule"
+        subtitle={summarizeSchedules(schedules, today)}
+        actions={
+          <IconButton
+            icon={Plus}
+            variant="filled"
+            accessibilityLabel="Add a recurring task"
+            onPress={openNewSchedule}
+          />
+        }
+      />
+      {items.length === 0 ? (
+        <ScrollContent isInTab>
+          <EmptyState
+            illustration={<IconIllustration icon={Repeat} tone="schedule" />}
+            title="No recurring tasks."
+            message="Set up a chore or a payment once, and it joins your list each time it comes round."
+          >
+            <Button variant="schedule" icon={Plus} label="Set one up" onPress={openNewSchedule} />
+          </EmptyState>
+        </ScrollContent>
+      ) : (
+        <FlashList
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={item => item.key}
+          getItemType={item => item.type}
+          // It would scroll the list after a row that moves to the other group.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: clearance + SPACING.sm }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  heading: { padding: SPACING.gutter, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,72 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { CardRow, LinkRow } from '../../components/CardRow';
+import { OptionDialog, type Option } from '../../components/OptionDialog';
+import { Section } from '../../components/Section';
+import type { LocationTask } from '../../domain/locationTask';
+import { sortByPlaceName } from '../../domain/locationTaskOrder';
+import { formatNumber } from '../../domain/numberFormat';
+import type { Task } from '../../domain/task';
+import { DETAILS_RULE } from '../../domain/textLimits';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectLocationTasks } from '../../redux/slices/locationTasksSlice';
+import { selectPlaceRowContent } from './placeRowContent';
+
+interface PlaceSectionProps {
+  task: Task;
+  locationTaskId: string | null;
+  onChange(locationTaskId: string | null): void;
+}
+
+/** The first line of the details tells apart two location tasks with one name. */
+function listPlaceOptions(locationTasks: LocationTask[]): Option<string | null>[] {
+  const options = sortByPlaceName(locationTasks).map(({ id, placeName, details }) => ({
+    value: id,
+    label: placeName,
+    description: details === '' ? undefined : details.split('\n')[0],
+  }));
+  return [{ value: null, label: 'No place' }, ...options];
+}
+
+export function PlaceSection({ task, locationTaskId, onChange }: PlaceSectionProps): ReactNode {
+  const locationTasks = useAppSelector(selectLocationTasks);
+  const content = useAppSelector(
+    state => selectPlaceRowContent(state, task, locationTaskId),
+    shallowEqual,
+  );
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const isLinked = task.source === 'location';
+
+  return (
+    <Section label="Place">
+      <Card>
+        {isLinked || locationTasks.length === 0 ? (
+          <CardRow icon={MapPin} {...content} />
+        ) : (
+          <LinkRow icon={MapPin} {...content} onPress={() => setIsDialogOpen(true)} />
+        )}
+      </Card>
+      {isLinked && (
+        <AppText variant="secondary" color="textSecondary" style={styles.hint}>
+          The title and note are this place’s task details, up to{' '}
+          {formatNumber(DETAILS_RULE.maxLength)} characters together.
+        </AppText>
+      )}
+      {isDialogOpen && (
+        <OptionDialog
+          title="Remind me at"
+          options={listPlaceOptions(locationTasks)}
+          value={locationTaskId}
+          onSelect={onChange}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { marginHorizontal: 6 } });

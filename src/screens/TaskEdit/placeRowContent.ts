@@ -1,0 +1,44 @@
+import { MONITORING_MESSAGES } from '../../components/monitoringMessages';
+import { MAX_MONITORED_COUNT } from '../../domain/locationTask';
+import { canAlert, isMonitoringFailure } from '../../domain/monitoringStatus';
+import type { Task } from '../../domain/task';
+import { selectMonitoredCount, selectMonitoringStatus } from '../../redux/monitoringSelectors';
+import { selectLocationTask, selectLocationTasks } from '../../redux/slices/locationTasksSlice';
+import type { RootState } from '../../redux/store';
+import type { Tone } from '../../theme/tones';
+
+interface PlaceRowContent {
+  title: string;
+  subtitle: string;
+  tone?: Tone;
+}
+
+/** Names the location task that the draft of `task` refers to, and says whether it will alert. */
+export function selectPlaceRowContent(
+  state: RootState,
+  task: Task,
+  locationTaskId: string | null,
+): PlaceRowContent {
+  const locationTask = selectLocationTask(state, locationTaskId);
+  if (!locationTask) {
+    return selectLocationTasks(state).length === 0
+      ? { title: 'No saved places yet', subtitle: 'Add one on the Map tab, then choose it here.' }
+      : { title: 'Choose a place', subtitle: 'Be reminded when you’re there' };
+  }
+
+  const title = locationTask.placeName;
+  const status = selectMonitoringStatus(state, locationTask.id);
+  if (canAlert(status)) {
+    const verb = locationTask.alertOn === 'enter' ? 'arrive' : 'leave';
+    return { title, subtitle: `Alerts you when you ${verb}`, tone: 'primary' };
+  }
+  if (isMonitoringFailure(status)) {
+    return { title, subtitle: MONITORING_MESSAGES[status].title, tone: 'warning' };
+  }
+  if (task.done || locationTask.id === task.locationTaskId) {
+    return { title, subtitle: 'Alerts are off' };
+  }
+  return selectMonitoredCount(state) < MAX_MONITORED_COUNT
+    ? { title, subtitle: 'Alerts turn on when you save' }
+    : { title, subtitle: MONITORING_MESSAGES['limit-reached'].title, tone: 'warning' };
+}
