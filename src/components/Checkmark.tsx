@@ -23,18 +23,20 @@ export function Checkmark({ isChecked }: { isChecked: boolean }): ReactNode {
 
   return (
     <View style={[styles.box, isChecked && styles.checkedBox]}>
-      <Svg aria-hidden width={20} height={20}>
-        <AnimatedPath
-          animatedProps={pathProps}
-          d={CHECK_PATH}
-          fill="none"
-          stroke={isChecked ? colors.onPrimary : colors.transparent}
-          strokeDasharray={CHECK_PATH_LENGTH}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          strokeWidth={2.4}
-        />
-      </Svg>
+      {isChecked && (
+        <Svg aria-hidden width={20} height={20}>
+          <AnimatedPath
+            animatedProps={pathProps}
+            d={CHECK_PATH}
+            fill="none"
+            stroke={colors.onPrimary}
+            strokeDasharray={CHECK_PATH_LENGTH}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+            strokeWidth={2.4}
+          />
+        </Svg>
+      )}
     </View>
   );
 }

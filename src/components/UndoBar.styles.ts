@@ -1,6 +1,9 @@
 import { defineStyles } from '../theme/defineStyles';
 import { SPACING } from '../theme/tokens';
 
+/** With two lines of text at the largest font scale. */
+export const UNDO_BAR_MAX_HEIGHT = 76;
+
 export const useStyles = defineStyles(({ colors }) => ({
   overlay: {
     position: 'absolute',

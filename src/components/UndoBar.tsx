@@ -15,7 +15,7 @@ import { useTabBarLayout } from '../hooks/useTabBarLayout';
 import { selectToday } from '../redux/slices/appSlice';
 import { selectUndoOffer, undoClosed } from '../redux/slices/undoSlice';
 import { undoChange } from '../redux/thunks/undoThunks';
-import { DURATIONS_MS, SPACING } from '../theme/tokens';
+import { CHROME_MAX_FONT_SCALE, DURATIONS_MS, SPACING } from '../theme/tokens';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { useStyles } from './UndoBar.styles';
@@ -55,7 +55,13 @@ export function UndoBar(): ReactNode {
           entering={FadeInDown.duration(DURATIONS_MS.normal)}
           style={[styles.bar, { marginBottom: clearance }]}
         >
-          <AppText variant="row" color="onInverseSurface" numberOfLines={2} style={styles.message}>
+          <AppText
+            variant="row"
+            color="onInverseSurface"
+            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+            numberOfLines={2}
+            style={styles.message}
+          >
             {message}
           </AppText>
           <AppPressable
@@ -63,7 +69,11 @@ export function UndoBar(): ReactNode {
             onPress={() => commit(undoChange())}
             style={styles.button}
           >
-            <AppText variant="button" color="inversePrimary">
+            <AppText
+              variant="button"
+              color="inversePrimary"
+              maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+            >
               Undo
             </AppText>
           </AppPressable>

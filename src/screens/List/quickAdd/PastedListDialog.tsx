@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Checkmark } from '../../../components/Checkmark';
+import { Dialog } from '../../../components/Dialog';
+import { formatCount, formatNumber } from '../../../domain/numberFormat';
+import {
+  MAX_PASTED_LINE_COUNT,
+  type PastedItem,
+  type PastedListResult,
+} from '../../../domain/pastedList';
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { WRITE_ERROR } from '../../../hooks/useCommit';
+import { addTasksWithUndo } from '../../../redux/thunks/taskThunks';
+import { SPACING } from '../../../theme/tokens';
+import { logError } from '../../../utils/errors';
+
+const MAX_PREVIEW_COUNT = 50;
+
+interface PastedListDialogProps {
+  list: PastedListResult;
+  onAdd(): void;
+  onClose(): void;
+}
+
+function describeRefusal(refusal: Exclude<PastedListResult, { items: PastedItem[] }>): string {
+  return refusal.error === 'too-many-lines'
+    ? `It has ${formatNumber(refusal.lineCount)} lines. Paste up to ${MAX_PASTED_LINE_COUNT} at a time.`
+    : `Line ${refusal.lineNumber} is too long for a task. Shorten it, then paste the list again.`;
+}
+
+function PreviewRow({ title, done }: PastedItem): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Checkmark isChecked={done} />
+      <AppText
+        accessibilityHint={done ? 'Done' : undefined}
+        variant="row"
+        color={done ? 'textSecondary' : 'text'}
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+export function PastedListDialog({ list, onAdd, onClose }: PastedListDialogProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+
+  // A failure shows in the dialog, because a toast would appear behind it.
+  async function addItems(items: PastedItem[]): Promise<void> {
+    setStatus('saving');
+    try {
+      await dispatch(addTasksWithUndo(items));
+      onAdd();
+      onClose();
+    } catch (error) {
+      logError('addTasksWithUndo', error);
+      setStatus('failed');
+    }
+  }
+
+  if ('error' in list) {
+    return (
+      <Dialog
+        title="That list is too long"
+        onDismiss={onClose}
+        actions={<Button label="OK" onPress={onClose} />}
+      >
+        <AppText color="textSecondary">{describeRefusal(list)}</AppText>
+      </Dialog>
+    );
+  }
+
+  const hiddenCount = list.items.length - MAX_PREVIEW_COUNT;
+  return (
+    <Dialog
+      title="Add this list?"
+      onDismiss={onClose}
+      actions={
+        <>
+          <Button variant="text" label="Cancel" onPress={onClose} />
+          <Button
+            label={`Add ${formatCount(list.items.length, 'task')}`}
+            isBusy={status === 'saving'}
+            onPress={() => addItems(list.items)}
+          />
+        </>
+      }
+    >
+      {status === 'failed' && <Banner tone="error" {...WRITE_ERROR} />}
+      {list.items.slice(0, MAX_PREVIEW_COUNT).map((item, index) => (
+        <PreviewRow key={index} {...item} />
+      ))}
+      {hiddenCount > 0 && <AppText color="textSecondary">and {hiddenCount} more</AppText>}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,61 @@
+import { defineStyles } from '../../../theme/defineStyles';
+import { RADII, SPACING } from '../../../theme/tokens';
+
+const CHECKBOX_WIDTH = 54;
+const ROW_PADDING = 14;
+const SHADOW_EXTENT = 12;
+
+export const useStyles = defineStyles(({ colors, elevation }) => ({
+  // Each row casts its part of the card's shadow, clipped where it meets another row.
+  shadowClip: { paddingHorizontal: SPACING.gutter, overflow: 'hidden', pointerEvents: 'box-none' },
+  firstShadowClip: { marginTop: -SHADOW_EXTENT, paddingTop: SHADOW_EXTENT },
+  lastShadowClip: { marginBottom: -SHADOW_EXTENT, paddingBottom: SHADOW_EXTENT },
+  segment: { overflow: 'hidden', backgroundColor: colors.surface, ...elevation.card },
+  firstSegment: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  lastSegment: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  row: { flexDirection: 'row' },
+  separator: {
+    position: 'absolute',
+    top: 0,
+    left: CHECKBOX_WIDTH,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.separator,
+  },
+  checkbox: { width: CHECKBOX_WIDTH, paddingLeft: SPACING.gutter, paddingTop: ROW_PADDING - 1 },
+  button: { flex: 1 },
+  summary: { paddingVertical: ROW_PADDING, paddingRight: SPACING.gutter, rowGap: 5 },
+  inlineSummary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  text: { maxWidth: '100%' },
+  checkedTitle: { textDecorationLine: 'line-through' },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // The tile follows the row in from beyond its right edge.
+  deleteTile: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '100%',
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: SPACING.gutter,
+    backgroundColor: colors.destructive,
+  },
+  liftedRow: {
+    position: 'absolute',
+    top: 0,
+    left: SPACING.gutter,
+    right: SPACING.gutter,
+    flexDirection: 'row',
+    borderRadius: RADII.tile + 4,
+    backgroundColor: colors.surface,
+    ...elevation.floating,
+  },
+}));
