@@ -12,6 +12,8 @@ for (const { name, arrange } of listScreenStates()) {
       .setLegacyMode()
       .options({ resultTypes: ['violations'] })
       .include(['iframe', 'body'])
+      // The drawn status bar is not part of the app.
+      .exclude(['iframe', '.system-bars'])
       .analyze();
 
     const findings = violations
