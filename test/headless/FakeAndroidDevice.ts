@@ -17,7 +17,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-device-info', () =>
   require('react-native-device-info/jest/react-native-device-info-mock'),
 );
-jest.mock('react-native-file-access', () => require('react-native-file-access/jest/mock'));
+jest.mock('react-native-file-access', () => require('./nativeModules/fileAccessMock'));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 
 const SYSTEM_MODULE = {
@@ -30,8 +30,6 @@ const SYSTEM_MODULE = {
   getAnalyticsEndpoint: (): string => '',
   uses24HourClock: (): boolean => true,
   getFirstWeekday: (): number => 1,
-  beginBackgroundTask: (): void => {},
-  endBackgroundTask: (): void => {},
   consumeSceneUrl: async (): Promise<null> => null,
 };
 
@@ -52,6 +50,8 @@ export class FakeAndroidDevice {
   readonly geofence = new FakeGeofenceModule();
   readonly notifee = new FakeNotifeeModule();
   readonly widget = { refreshWidgets: jest.fn() };
+  /** Empty while the app has no operation in progress. */
+  readonly runningTaskKeys = new Set<string>();
   readonly sql: SqlDriver;
 
   constructor(sql: SqlDriver) {
@@ -68,9 +68,14 @@ export class FakeAndroidDevice {
       RNHapticFeedback: {},
       SQLite: new FakeSqliteModule(this.sql),
       WaylistGeofence: this.geofence,
-      WaylistSystem: SYSTEM_MODULE,
+      WaylistSystem: {
+        ...SYSTEM_MODULE,
+        beginBackgroundTask: (taskKey: string) => this.runningTaskKeys.add(taskKey),
+        endBackgroundTask: (taskKey: string) => this.runningTaskKeys.delete(taskKey),
+      },
       WaylistWidget: this.widget,
     });
+    jest.spyOn(runtime.reactNative.AppRegistry, 'registerComponent');
     require('../../index');
     return runtime;
   }

@@ -1,18 +1,12 @@
 import { FileSystem } from 'react-native-file-access';
 import { createDeviceSnapshotDirectory } from './deviceSnapshotDirectory';
 
-jest.mock('react-native-file-access', () => require('react-native-file-access/jest/mock'));
+jest.mock('react-native-file-access', () =>
+  require('../../../test/headless/nativeModules/fileAccessMock'),
+);
 
 const files = FileSystem.filesystem;
 const directory = createDeviceSnapshotDirectory();
-
-// The library's mock has no directories.
-FileSystem.mkdir = async path =>
-  files.has(path) ? Promise.reject(new Error(`'${path}' already exists.`)) : files.set(path, '');
-FileSystem.ls = async path =>
-  files.has(path)
-    ? [...files.keys()].filter(key => key !== path).map(key => key.replace(`${path}/`, ''))
-    : Promise.reject(new Error(`Failed to list '${path}'.`));
 
 beforeEach(() => files.clear());
 
