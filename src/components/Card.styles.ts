@@ -1,5 +1,6 @@
 import { defineStyles } from '../theme/defineStyles';
 import { RADII, SPACING } from '../theme/tokens';
+import { ROW_TEXT_INSET } from './CardRow.styles';
 
 export const useStyles = defineStyles(({ colors, elevation }) => ({
   card: { backgroundColor: colors.surface, borderRadius: RADII.card },
@@ -7,5 +8,5 @@ export const useStyles = defineStyles(({ colors, elevation }) => ({
   floating: elevation.floating,
   padded: { padding: SPACING.gutter, gap: SPACING.md },
   separator: { height: 1, backgroundColor: colors.separator },
-  insetSeparator: { marginLeft: 66 },
+  insetSeparator: { marginLeft: ROW_TEXT_INSET },
 }));

@@ -1,6 +1,9 @@
 import { defineStyles } from '../theme/defineStyles';
 import { SPACING } from '../theme/tokens';
 
+/** From a row's edge to its text: the padding, the icon tile and the gap. */
+export const ROW_TEXT_INSET = 66;
+
 export const useStyles = defineStyles(() => ({
   row: {
     flexDirection: 'row',

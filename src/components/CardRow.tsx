@@ -10,8 +10,6 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Switch } from './Switch';
 
-const MIN_TEXT_WIDTH = 96;
-
 interface RowContent {
   icon: LucideIcon;
   tone?: Tone;
@@ -19,21 +17,28 @@ interface RowContent {
   subtitle?: string;
 }
 
-/** `children` is the control at the row's end. It moves below the text when both do not fit. */
+interface CardRowProps extends RowContent {
+  /** At a font scale of 1. */
+  minTextWidth?: number;
+  /** The control at the row's end. It moves below the text if it leaves less than `minTextWidth`. */
+  children?: ReactNode;
+}
+
 export function CardRow({
   icon,
   tone,
   title,
   subtitle,
+  minTextWidth = 96,
   children,
-}: RowContent & { children?: ReactNode }): ReactNode {
+}: CardRowProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.content}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
           <AppText variant="row">{title}</AppText>
           {subtitle !== undefined && (
             <AppText variant="secondary" color="textSecondary">

@@ -1,6 +1,55 @@
 import type { ReactNode } from 'react';
-import { TabHeader } from '../../components/TabHeader';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Mark } from '../../components/Mark';
+import { PageLayout } from '../../components/PageLayout';
+import { Section } from '../../components/Section';
+import { useDependencies } from '../../hooks/useDependencies';
+import { MARK_HEIGHT, MARK_WIDTH } from '../../theme/mark';
+import { useStyles } from './AboutScreen.styles';
+import { Credits } from './Credits';
+import { LIBRARY_LICENSES } from './libraryLicenses';
+import { PrivacySummary } from './PrivacySummary';
 
 export function AboutScreen(): ReactNode {
-  return <TabHeader title="About" subtitle="" />;
+  const styles = useStyles();
+  const { appVersion, deviceModel } = useDependencies().deviceInfo;
+
+  return (
+    <PageLayout title="About">
+      <View style={styles.identity}>
+        <View aria-hidden style={styles.markTile}>
+          <Svg width={52} height={52} viewBox={`0 0 ${MARK_WIDTH} ${MARK_HEIGHT}`}>
+            <Mark />
+          </Svg>
+        </View>
+        <AppText role="heading" variant="headline">
+          Waylist
+        </AppText>
+        <AppText selectable variant="secondary" color="textSecondary" style={styles.version}>
+          Version {appVersion} · {deviceModel}
+        </AppText>
+      </View>
+
+      <PrivacySummary />
+      <Credits />
+
+      <Section label="Open-source libraries">
+        <Card isPadded>
+          {Object.entries(LIBRARY_LICENSES).map(([name, license]) => (
+            <View key={name} accessible style={styles.library}>
+              <AppText variant="secondary" style={styles.libraryName}>
+                {name}
+              </AppText>
+              <AppText variant="secondary" color="textSecondary">
+                {license}
+              </AppText>
+            </View>
+          ))}
+        </Card>
+      </Section>
+    </PageLayout>
+  );
 }

@@ -1,6 +1,47 @@
-import type { ReactNode } from 'react';
-import { TabHeader } from '../../components/TabHeader';
+import { useEffect, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { RowGroup } from '../../components/Card';
+import { PageLayout } from '../../components/PageLayout';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { syncChanges } from '../../redux/thunks/syncThunks';
+import { useTheme } from '../../theme/ThemeProvider';
+import { CheckRow } from './CheckRow';
+import { RecentActivity } from './RecentActivity';
+import { TestAlertButton } from './TestAlertButton';
+import { useDiagnosis } from './useDiagnosis';
+import { VERDICT_APPEARANCES } from './verdictAppearance';
 
 export function DiagnosticsScreen(): ReactNode {
-  return <TabHeader title="Diagnostics" subtitle="" />;
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const diagnosis = useDiagnosis();
+
+  // A condition can change with no event, as when Low Power Mode starts by itself.
+  useEffect(() => {
+    dispatch(syncChanges());
+  }, [dispatch]);
+
+  return (
+    <PageLayout title="Alert check">
+      {diagnosis ? (
+        <>
+          <Banner
+            {...VERDICT_APPEARANCES[diagnosis.summary.verdict]}
+            title={diagnosis.summary.title}
+            message={diagnosis.summary.message}
+          />
+          <RowGroup>
+            {diagnosis.checks.map(check => (
+              <CheckRow key={check.id} check={check} />
+            ))}
+          </RowGroup>
+        </>
+      ) : (
+        <ActivityIndicator aria-label="Checking" size="large" color={colors.primary} />
+      )}
+      <TestAlertButton />
+      <RecentActivity />
+    </PageLayout>
+  );
 }

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { showErrorToast } from '../components/ErrorToast';
+import { postTestAlert, type TestAlertResult } from '../redux/thunks/settingsThunks';
+import { logError } from '../utils/errors';
+import { useAppDispatch } from './useAppStore';
+
+interface TestAlert {
+  /** Of the latest attempt. Null before the first, and after an error. */
+  result: TestAlertResult | null;
+  /** Never rejects. */
+  sendTestAlert(): Promise<void>;
+}
+
+export function useTestAlert(): TestAlert {
+  const dispatch = useAppDispatch();
+  const [result, setResult] = useState<TestAlertResult | null>(null);
+
+  async function sendTestAlert(): Promise<void> {
+    try {
+      setResult(await dispatch(postTestAlert()));
+    } catch (error) {
+      logError('postTestAlert', error);
+      setResult(null);
+      showErrorToast({
+        title: 'The alert wasn’t sent',
+        message: 'Try again. If it keeps happening, restart your phone.',
+      });
+    }
+  }
+
+  return { result, sendTestAlert };
+}

@@ -1,0 +1,15 @@
+import { defineStyles } from '../../theme/defineStyles';
+import { RADII, SPACING } from '../../theme/tokens';
+
+export const useStyles = defineStyles(({ colors }) => ({
+  identity: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
+  markTile: {
+    marginBottom: SPACING.sm,
+    padding: SPACING.gutter,
+    borderRadius: RADII.card,
+    backgroundColor: colors.primaryContainer,
+  },
+  version: { textAlign: 'center' },
+  library: { flexDirection: 'row', gap: SPACING.md },
+  libraryName: { flex: 1 },
+}));

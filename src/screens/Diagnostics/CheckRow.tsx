@@ -1,0 +1,85 @@
+import type { LucideIcon } from 'lucide-react-native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import Bell from 'lucide-react-native/icons/bell';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Puzzle from 'lucide-react-native/icons/puzzle';
+import Radar from 'lucide-react-native/icons/radar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { CardRow } from '../../components/CardRow';
+import { ROW_TEXT_INSET } from '../../components/CardRow.styles';
+import { Icon } from '../../components/Icon';
+import { SPACING } from '../../theme/tokens';
+import type { CheckId, DiagnosticCheck, Problem } from './DiagnosticCheck';
+import { useFix } from './useFix';
+import { VERDICT_APPEARANCES } from './verdictAppearance';
+
+const ICONS: Record<CheckId, LucideIcon> = {
+  location: Navigation,
+  locationServices: LocateFixed,
+  notifications: Bell,
+  background: BatteryLow,
+  exactAlarms: AlarmClock,
+  geofencing: Puzzle,
+  regions: Radar,
+};
+
+export function CheckRow({ check }: { check: DiagnosticCheck }): ReactNode {
+  const { id, title, statusText, result, problem } = check;
+  if (problem) {
+    return <ProblemRow check={check} problem={problem} />;
+  }
+  return (
+    <View accessible>
+      <CardRow icon={ICONS[id]} title={title} subtitle={statusText}>
+        {result === 'passed' && <Icon icon={CircleCheck} color="primary" size={22} />}
+        {result === 'dependent' && <Icon icon={CircleAlert} color="onErrorContainer" size={22} />}
+      </CardRow>
+    </View>
+  );
+}
+
+function ProblemRow({ check, problem }: { check: DiagnosticCheck; problem: Problem }): ReactNode {
+  const { instruction, ...buttonProps } = useFix(problem);
+  const hasFailed = check.result === 'failed';
+  return (
+    <>
+      <CardRow
+        icon={ICONS[check.id]}
+        tone={hasFailed ? VERDICT_APPEARANCES[problem.impact].tone : 'neutral'}
+        title={check.title}
+        subtitle={check.statusText}
+      >
+        <Button
+          variant={hasFailed ? 'filled' : 'tonal'}
+          accessibilityLabel={`${buttonProps.label}: ${check.title}`}
+          {...buttonProps}
+        />
+      </CardRow>
+      {instruction !== undefined && (
+        <AppText
+          aria-live="polite"
+          variant="secondary"
+          color="textSecondary"
+          style={styles.instruction}
+        >
+          {instruction}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  instruction: {
+    marginLeft: ROW_TEXT_INSET,
+    marginRight: SPACING.gutter,
+    marginBottom: SPACING.md,
+  },
+});

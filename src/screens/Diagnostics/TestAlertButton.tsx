@@ -1,0 +1,36 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { NotificationBanner } from '../../components/NotificationBanner';
+import { useTestAlert } from '../../hooks/useTestAlert';
+
+export function TestAlertButton(): ReactNode {
+  const { result, sendTestAlert } = useTestAlert();
+  return (
+    <>
+      <Button
+        variant="tonal"
+        size="large"
+        icon={BellRing}
+        label="Send a test alert"
+        onPress={sendTestAlert}
+      />
+      {result === 'posted' && (
+        <AppText
+          aria-live="polite"
+          variant="secondary"
+          color="textSecondary"
+          style={styles.feedback}
+        >
+          Test alert sent. If you heard nothing, check your phone’s volume, silent mode and Do Not
+          Disturb.
+        </AppText>
+      )}
+      {result && <NotificationBanner />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ feedback: { textAlign: 'center' } });

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { showErrorToast } from '../../components/ErrorToast';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useSystemSettings } from '../../hooks/useSystemSettings';
+import { useCommit } from '../../hooks/useCommit';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { retryRegistrations } from '../../redux/thunks/diagnosticsThunks';
+import { requestPermission } from '../../redux/thunks/monitoringThunks';
+import type { Problem } from './DiagnosticCheck';
+
+interface FixAction {
+  label: string;
+  instruction?: string;
+  isBusy?: boolean;
+  onPress(): void;
+}
+
+/** Returns the button that fixes a problem, and the instruction to show with it. */
+export function useFix({ fix, instruction }: Problem): FixAction {
+  const dispatch = useAppDispatch();
+  const commit = useCommit();
+  const navigation = useNavigation();
+  const openSystemSettings = useSystemSettings();
+  const { runAction, runningAction, failure } = useExclusiveAction();
+  // Only a request reveals that the system no longer prompts.
+  const [isPromptBlocked, setIsPromptBlocked] = useState(false);
+  const isBusy = runningAction !== null;
+
+  async function showPrompt(): Promise<void> {
+    setIsPromptBlocked((await dispatch(requestPermission('notifications'))) === 'blocked');
+  }
+
+  async function retryMonitoring(): Promise<void> {
+    const result = await commit(retryRegistrations());
+    if (result.isSaved && !result.value) {
+      showErrorToast({
+        title: 'That didn’t work',
+        message: 'Your phone still won’t watch places. Restarting it may help.',
+      });
+    }
+  }
+
+  switch (fix.type) {
+    case 'systemSettings':
+      return { label: 'Open settings', instruction, onPress: () => openSystemSettings(fix.page) };
+    case 'permissionFlow':
+      return { label: 'Set up', onPress: () => navigation.navigate('Permissions') };
+    case 'retry':
+      return {
+        label: 'Try again',
+        instruction,
+        isBusy,
+        onPress: () => runAction('retryMonitoring', retryMonitoring),
+      };
+    case 'notificationPrompt':
+      return isPromptBlocked || failure
+        ? {
+            label: 'Open settings',
+            instruction: 'Your phone won’t ask again. Allow them in its settings.',
+            onPress: () => openSystemSettings('notifications'),
+          }
+        : { label: 'Turn on', isBusy, onPress: () => runAction('showPrompt', showPrompt) };
+  }
+}
