@@ -3,6 +3,7 @@ import { Provider } from 'react-redux';
 import { App } from '../src/App';
 import { createAppStore } from '../src/redux/store';
 import { startBackgroundHandlers } from '../src/redux/thunks/lifecycleThunks';
+import { mapEscapeToBackButton } from './backButton';
 import { dependencies } from './dependencies';
 import { useDeviceStore } from './device/deviceStore';
 import { Panel } from './panel/Panel';
@@ -16,6 +17,7 @@ const { phoneSize } = useDeviceStore.getState();
 pageDocument.body.dataset.phoneSize = phoneSize;
 document.body.dataset.phoneSize = phoneSize;
 preventScrollingAfterHold();
+mapEscapeToBackButton();
 
 await insertPendingData(dependencies);
 

@@ -9,7 +9,8 @@ function compileWorklets(code: string, filename: string): string {
     babelrc: false,
     configFile: false,
     retainLines: true,
-    parserOpts: { plugins: ['jsx'] },
+    // Vite's dependency scan passes source files before it strips their types.
+    parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
     plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
   });
   return result!.code!;
