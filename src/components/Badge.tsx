@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 
 export interface BadgeProps {
   label: string;
-  /** Follows `label` after a dot, and stays whole when `label` is truncated. */
+  /** Follows `label` after a dot, on a second line if both do not fit. */
   detail?: string;
   tone?: Tone;
   icon?: LucideIcon;
@@ -19,10 +19,12 @@ export function Badge({ label, detail, tone = 'neutral', icon }: BadgeProps): Re
   const { background, foreground } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: useTheme().colors[background] }]}>
-      {icon && <Icon icon={icon} color={foreground} size={12} strokeWidth={2.4} />}
-      <AppText variant="badge" color={foreground} numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.iconAndLabel}>
+        {icon && <Icon icon={icon} color={foreground} size={12} strokeWidth={2.4} />}
+        <AppText variant="badge" color={foreground} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
       {detail !== undefined && (
         <AppText variant="badge" color={foreground}>
           · {detail}
@@ -35,12 +37,13 @@ export function Badge({ label, detail, tone = 'neutral', icon }: BadgeProps): Re
 const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
     maxWidth: '100%',
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2.5,
     borderRadius: RADII.badge,
   },
+  iconAndLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
   label: { flexShrink: 1 },
 });

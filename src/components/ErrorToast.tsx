@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { SPACING } from '../theme/tokens';
 import { Banner, type BannerText } from './Banner';
+import { Card } from './Card';
 
 const VISIBLE_MS = 7000;
 
@@ -11,7 +12,9 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({ isVisible, text1 = '', text2, hide }) =>
     isVisible && (
       <View style={styles.toast}>
-        <Banner tone="error" title={text1} message={text2} onDismiss={hide} />
+        <Card isFloating>
+          <Banner tone="error" title={text1} message={text2} onDismiss={hide} />
+        </Card>
       </View>
     ),
 };

@@ -28,24 +28,26 @@ export function useTaskToggles(storedOpenTasks: Task[], storedDoneTasks: Task[])
   const activeToggleCount = useRef(0);
 
   const toggleTask = useCallback(
-    async (task: Task, isChecked: boolean) => {
+    (task: Task, isChecked: boolean) => {
       const isOtherToggle = (toggle: PendingToggle): boolean => toggle.task.id !== task.id;
       haptics.trigger('lightImpact');
       setToggles(previous => [...previous.filter(isOtherToggle), { task, isChecked }]);
       activeToggleCount.current++;
 
       const animation = new Promise<void>(resolve => setTimeout(resolve, durationMs));
-      const { isSaved } = await commit(setTaskDone(task.id, isChecked));
-      if (!isSaved) {
-        setToggles(previous => previous.filter(isOtherToggle));
-      }
-      await animation;
+      const write = commit(setTaskDone(task.id, isChecked)).then(({ isSaved }) => {
+        if (!isSaved) {
+          setToggles(previous => previous.filter(isOtherToggle));
+        }
+      });
 
       // Rows move only after the last of several quick toggles, so none shifts under the finger.
-      activeToggleCount.current--;
-      if (activeToggleCount.current === 0) {
-        setToggles([]);
-      }
+      Promise.all([animation, write]).then(() => {
+        activeToggleCount.current--;
+        if (activeToggleCount.current === 0) {
+          setToggles([]);
+        }
+      });
     },
     [commit, durationMs, haptics],
   );
