@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const UI_LAYERS = ['theme', 'hooks', 'components', 'navigation', 'screens'];
@@ -38,8 +39,9 @@ function restrictImports(files, { layers = [], packages = [] }) {
 module.exports = [
   { ignores: ['android', 'ios', 'vendor', '**/build', 'coverage', 'screenshots', 'test-results'] },
   ...reactNativeConfig,
+  { files: ['**/*.mts'], ...typescriptEslint.configs.base },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: { curly: 'error', '@typescript-eslint/no-explicit-any': 'error' },
   },
   {

@@ -2,6 +2,7 @@ import { version } from '../package.json';
 import type { AppDependencies } from '../src/platform/AppDependencies';
 import { FakeAnalytics } from '../test/fakes/FakeAnalytics';
 import { FakeHaptics } from '../test/fakes/FakeHaptics';
+import { FakeSystemAppearance } from '../test/fakes/FakeSystemAppearance';
 import { clock } from './device/clock';
 import { databaseFile, sqlDriver } from './device/database';
 import { useDeviceStore } from './device/deviceStore';
@@ -46,6 +47,7 @@ export const dependencies = {
   pushService: new FakePushService(),
   snapshotDirectory,
   sqlDriver,
+  systemAppearance: new FakeSystemAppearance(),
   widgetBridge: { refresh: refreshWidget },
   DateTimePicker: DateTimeDialog,
   MapView: LazyStreetMap,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import { ErrorToastHost } from './components/ErrorToast';
 import { useIncomingLinks, useOpenApp, useRefreshTimer } from './hooks/useAppLifecycle';
 import { useAppSelector } from './hooks/useAppStore';
-import { DependenciesContext } from './hooks/useDependencies';
+import { DependenciesContext, useDependencies } from './hooks/useDependencies';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppDependencies } from './platform/AppDependencies';
 import { selectDatabaseFailure, selectIsLoaded } from './redux/slices/appSlice';
@@ -45,7 +45,11 @@ function LifecycleEffects(): ReactNode {
 }
 
 function ThemedApp(): ReactNode {
+  const { systemAppearance } = useDependencies();
   const { themeMode, accent } = useAppSelector(selectSettings);
+
+  useEffect(() => systemAppearance.setThemeMode(themeMode), [systemAppearance, themeMode]);
+
   return (
     <ThemeProvider themeMode={themeMode} accent={accent}>
       <ThemedStatusBar />

@@ -25,6 +25,7 @@ import { FakePermissionService } from './fakes/FakePermissionService';
 import { FakePlaceLookup } from './fakes/FakePlaceLookup';
 import { FakeSnapshotDirectory } from './fakes/FakeSnapshotDirectory';
 import { createFakeSqlDriver } from './fakes/FakeSqlDriver';
+import { FakeSystemAppearance } from './fakes/FakeSystemAppearance';
 import { FakeDateTimePicker, FakeMapView } from './fakes/FakeViews';
 import { FakeWidgetBridge } from './fakes/FakeWidgetBridge';
 import { seedDatabase, type SeedData } from './seedDatabase';
@@ -79,6 +80,7 @@ export async function createFakeDevice({
     pushService: new FakePushService(),
     snapshotDirectory: new FakeSnapshotDirectory(),
     sqlDriver,
+    systemAppearance: new FakeSystemAppearance(),
     widgetBridge: new FakeWidgetBridge(),
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,

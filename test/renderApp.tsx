@@ -71,7 +71,9 @@ export function openTab(name: 'List' | 'Map' | 'Schedule' | 'Settings'): Promise
 }
 
 export function pressAndroidBack(): Promise<void> {
-  return performAction(() => backListeners.some(listener => listener()));
+  return performAction(() =>
+    backListeners.some(listener => listener({ type: 'hardwareBackPress', timeStamp: 0 })),
+  );
 }
 
 export function typeText(label: Name, text: string): Promise<void> {

@@ -31,7 +31,11 @@ export function useIncomingLinks(): void {
       }
     }
     logRejection('getInitialUrl', linkService.getInitialUrl().then(openUrl));
-    return linkService.onUrl(openUrl);
+    return linkService.onUrl(url => {
+      // The iOS widget can write after the app is in the foreground, and then sends a link.
+      dispatch(openApp());
+      openUrl(url);
+    });
   }, [dispatch, linkService]);
 }
 

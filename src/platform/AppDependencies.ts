@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Analytics } from './analytics/Analytics';
+import type { SystemAppearance } from './appearance/SystemAppearance';
 import type { AppLifecycle } from './appLifecycle/AppLifecycle';
 import type { BackgroundTaskService } from './backgroundTasks/BackgroundTaskService';
 import type { Clock } from './clock/Clock';
@@ -42,6 +43,7 @@ export interface AppDependencies {
   pushService: PushService;
   snapshotDirectory: SnapshotDirectory;
   sqlDriver: SqlDriver;
+  systemAppearance: SystemAppearance;
   widgetBridge: WidgetBridge;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;

@@ -4,6 +4,7 @@ import systemModule from '../specs/NativeWaylistSystem';
 import widgetModule from '../specs/NativeWaylistWidget';
 import { createDeviceAnalytics } from './analytics/deviceAnalytics';
 import type { AppDependencies } from './AppDependencies';
+import { deviceSystemAppearance } from './appearance/deviceSystemAppearance';
 import { deviceAppLifecycle } from './appLifecycle/deviceAppLifecycle';
 import { createDeviceBackgroundTaskService } from './backgroundTasks/deviceBackgroundTaskService';
 import { deviceClock } from './clock/deviceClock';
@@ -55,6 +56,7 @@ export function createDeviceDependencies(): AppDependencies {
     pushService: devicePushService,
     snapshotDirectory: createDeviceSnapshotDirectory(),
     sqlDriver,
+    systemAppearance: deviceSystemAppearance,
     widgetBridge: { refresh: () => widgetModule.refreshWidgets() },
     DateTimePicker: LazyDateTimePicker,
     MapView: LazyMapView,

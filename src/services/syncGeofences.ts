@@ -9,15 +9,18 @@ import {
   saveRegistration,
 } from '../db/repositories/registrationRepository';
 import { canRegisterRegions, type AlertConditions } from '../domain/alertConditions';
-import { DAY_MS } from '../domain/duration';
+import { DAY_MS, SECOND_MS } from '../domain/duration';
 import type { LocationTask } from '../domain/locationTask';
 import { isSameRegion, type GeofenceRegistration } from '../domain/monitoringStatus';
 import { getErrorMessage, logRejection } from '../utils/errors';
+import { applyTimeout } from '../utils/timeout';
 import { readConditions } from './monitoringService';
 import type { ServiceContext } from './ServiceContext';
 
 /** Android can drop geofences without notice, such as when Play services' data is cleared. */
 const MAX_REGISTRATION_AGE_MS = DAY_MS;
+/** Play services sets no timeout, and a request that hung would block every later one. */
+const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
 
 /** `changed` trusts what was registered or scheduled before. `all` assumes that it was lost. */
 export type SyncScope = 'changed' | 'all';
@@ -85,9 +88,8 @@ async function registerRegion(
   locationTask: LocationTask,
 ): Promise<void> {
   const { id: locationTaskId, latitude, longitude, radiusM } = locationTask;
-  const errorMessage = await geofenceService
-    .register(locationTask)
-    .then(() => null, getErrorMessage);
+  const attempt = applyTimeout(geofenceService.register(locationTask), REQUEST_TIMEOUT_MS, clock);
+  const errorMessage = await attempt.then(() => null, getErrorMessage);
   await database.write(sql =>
     saveRegistration(sql, {
       locationTaskId,
@@ -101,10 +103,10 @@ async function registerRegion(
 }
 
 async function unregisterRegion(
-  { geofenceService, database }: ServiceContext,
+  { geofenceService, database, clock }: ServiceContext,
   locationTaskId: string,
 ): Promise<void> {
-  await geofenceService.unregister(locationTaskId);
+  await applyTimeout(geofenceService.unregister(locationTaskId), REQUEST_TIMEOUT_MS, clock);
   await database.write(async sql => {
     await deleteRegistration(sql, locationTaskId);
     // No exit will be reported now, and a stale `inside` would make the next entry a duplicate.

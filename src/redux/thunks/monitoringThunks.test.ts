@@ -56,6 +56,17 @@ describe('a refused save keeps the location task with monitoring off', () => {
   });
 });
 
+test('a registration that the system never answers counts as refused', async () => {
+  const app = await startApp();
+  jest.spyOn(app.geofenceService, 'register').mockReturnValue(new Promise(() => {}));
+
+  const result = app.store.dispatch(addLocationTask(DRAFT));
+  await waitUntilIdle();
+  await advanceDeviceTime(app, 12_000);
+
+  expect((await result).refused.refusal).toBe('registration-failed');
+});
+
 describe('after a permission refused the switch', () => {
   async function startRefusedApp() {
     const app = await startApp({
