@@ -103,7 +103,7 @@ async function registerRegion(
 }
 
 async function unregisterRegion(
-  { geofenceService, database, clock }: ServiceContext,
+  { geofenceService, database, clock, widgetBridge }: ServiceContext,
   locationTaskId: string,
 ): Promise<void> {
   await applyTimeout(geofenceService.unregister(locationTaskId), REQUEST_TIMEOUT_MS, clock);
@@ -114,4 +114,6 @@ async function unregisterRegion(
       await updateLocationTask(sql, locationTaskId, { insideState: 'unknown' });
     }
   });
+  // Unticking this place's task in the iOS widget must now open the app.
+  widgetBridge.refresh();
 }

@@ -79,7 +79,8 @@ test('refreshes the widget after a notification action', async () => {
 
   await respondToNotification(app, 'done');
 
-  expect(app.widgetBridge.refreshCount).toBe(1);
+  // Once for the commit, and once for the unregistered region.
+  expect(app.widgetBridge.refreshCount).toBe(2);
 });
 
 test('does not refresh the widget from a widget task that changed nothing', async () => {
