@@ -11,6 +11,7 @@ import { selectMonitoredCount } from '../monitoringSelectors';
 import { databaseFailed, destinationRequested, selectIsLoaded } from '../slices/appSlice';
 import { connectivityChanged, regionalFormatRead } from '../slices/deviceSlice';
 import type { AppThunk } from '../store';
+import { maintainSnapshots } from './backupThunks';
 import { loadData } from './dataThunks';
 import { refreshConditions, retryRefusedMonitoring } from './monitoringThunks';
 import { checkPosition, commitChange, syncDevice } from './syncThunks';
@@ -62,6 +63,7 @@ export function openApp(): AppThunk {
         await logRejection('trackDuration', trackDuration(context, 'app_start', startMs));
       }
       await logRejection('runForegroundWork', dispatch(runForegroundWork()));
+      await dispatch(maintainSnapshots());
     } else {
       await dispatch(syncDevice('all'));
     }
@@ -97,6 +99,9 @@ function runBackgroundTask(reason: BackgroundTaskReason): AppThunk {
         (await context.database.read(countMonitoredLocationTasks)) > 0;
       if (mayHaveMissedTransition || addedIds.length > 0) {
         await dispatch(checkPosition(addedIds));
+      }
+      if (reason === 'fetch') {
+        await dispatch(maintainSnapshots());
       }
     });
 }
