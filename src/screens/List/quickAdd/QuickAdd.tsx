@@ -50,7 +50,7 @@ export function QuickAdd({ inputRef, onAdd }: QuickAddProps): ReactNode {
             <Icon icon={Plus} color="primary" size={24} />
           </Pressable>
         )}
-        {/* A single-line field turns pasted line breaks into spaces. Enter still submits. */}
+        {/* Multiline, so that a paste keeps its line breaks. Enter submits and keeps the focus. */}
         <AppTextInput
           ref={inputRef}
           multiline
