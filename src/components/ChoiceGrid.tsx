@@ -30,11 +30,11 @@ export function ChoiceGrid({
   const { width, fontScale } = useWindowDimensions();
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, labelWidth * fontScale + LABEL_PADDING);
   const fittingCount = Math.floor((width - HORIZONTAL_INSET) / columnWidth);
-  const rowCount = Math.ceil(children.length / Math.min(maxColumnCount, fittingCount));
   // Balances the rows, so that seven choices wrap as four and three.
-  const columnCount = Math.ceil(children.length / rowCount);
-  // Rounded down, because a sum above 100% would wrap the last column.
-  const columnPercent = Math.floor(1000 / columnCount - 0.5) / 10;
+  const balancedCount = Math.ceil(children.length / Math.ceil(children.length / fittingCount));
+  const columnCount = fittingCount >= maxColumnCount ? maxColumnCount : balancedCount;
+  // Under 100% in total, or a rounding error could wrap the last column.
+  const columnPercent = 99.9 / columnCount;
 
   return (
     <View role={role} aria-label={accessibilityLabel} style={styles.grid}>
@@ -55,6 +55,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -3,
     marginVertical: -SPACING.xs,
   },
-  // The padding holds each choice's hitSlop, which never extends past its parent.
   cell: { alignItems: 'center', paddingHorizontal: 3, paddingVertical: SPACING.xs },
 });

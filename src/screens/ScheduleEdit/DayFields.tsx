@@ -59,7 +59,7 @@ function MonthlyFields({ ruleForm, onChange }: RuleFieldProps): ReactNode {
         onChange={dayOfMonth => onChange({ dayOfMonth })}
       />
       {ruleForm.dayOfMonth > SHORTEST_MONTH_DAYS && (
-        <InlineNote icon={Info} text="In a shorter month, it’s added on the last day." />
+        <InlineNote icon={Info} text="Shorter months use their last day." />
       )}
     </>
   );
@@ -77,7 +77,7 @@ function YearlyFields({ ruleForm, onChange }: RuleFieldProps): ReactNode {
         onChange={dayOfMonth => onChange({ dayOfMonth })}
       />
       {ruleForm.month === FEBRUARY && day > SHORTEST_MONTH_DAYS && (
-        <InlineNote icon={Info} text="Outside leap years, it’s added on 28 February." />
+        <InlineNote icon={Info} text="Years with no 29 Feb use 28 Feb." />
       )}
     </>
   );

@@ -64,7 +64,7 @@ export function ScheduleEditScreen({ route }: RootScreenProps<'ScheduleEdit'>): 
       canSave={rule !== null && textError === null}
       onSave={handleSave}
       deletion={deletion}
-      footnote={form.title === '' ? 'Give it a title to save it.' : undefined}
+      footnote={!schedule && form.title === '' ? 'Give it a title to save it.' : undefined}
     >
       <TitleNoteCard isCompact autoFocus={!schedule} text={form} onChange={updateDraft} />
       <Section label="Repeats">

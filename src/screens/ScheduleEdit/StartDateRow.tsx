@@ -28,7 +28,7 @@ export function StartDateRow({
     <CardRow
       icon={Calendar}
       title={hasStarted ? 'Started on' : 'Starts on'}
-      subtitle={isMoved ? 'Moved to a day it repeats on' : undefined}
+      subtitle={isMoved ? 'The first matching day' : undefined}
     >
       <PickerButton
         mode="date"

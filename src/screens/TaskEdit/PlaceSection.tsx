@@ -1,8 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CardRow, LinkRow } from '../../components/CardRow';
 import { OptionDialog, type Option } from '../../components/OptionDialog';
@@ -15,6 +13,8 @@ import { DETAILS_RULE } from '../../domain/textLimits';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectLocationTasks } from '../../redux/slices/locationTasksSlice';
 import { selectPlaceRowContent } from './placeRowContent';
+
+const LINKED_TASK_FOOTNOTE = `The title and note are this place’s task details, up to ${formatNumber(DETAILS_RULE.maxLength)} characters together.`;
 
 interface PlaceSectionProps {
   task: Task;
@@ -42,7 +42,7 @@ export function PlaceSection({ task, locationTaskId, onChange }: PlaceSectionPro
   const isLinked = task.source === 'location';
 
   return (
-    <Section label="Place">
+    <Section label="Place" footnote={isLinked ? LINKED_TASK_FOOTNOTE : undefined}>
       <Card>
         {isLinked || locationTasks.length === 0 ? (
           <CardRow icon={MapPin} {...content} />
@@ -50,12 +50,6 @@ export function PlaceSection({ task, locationTaskId, onChange }: PlaceSectionPro
           <LinkRow icon={MapPin} {...content} onPress={() => setIsDialogOpen(true)} />
         )}
       </Card>
-      {isLinked && (
-        <AppText variant="secondary" color="textSecondary" style={styles.hint}>
-          The title and note are this place’s task details, up to{' '}
-          {formatNumber(DETAILS_RULE.maxLength)} characters together.
-        </AppText>
-      )}
       {isDialogOpen && (
         <OptionDialog
           title="Remind me at"
@@ -68,5 +62,3 @@ export function PlaceSection({ task, locationTaskId, onChange }: PlaceSectionPro
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ hint: { marginHorizontal: 6 } });

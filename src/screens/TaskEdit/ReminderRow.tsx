@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'center',
+    alignContent: 'center',
     gap: SPACING.md,
     minHeight: 40,
   },
