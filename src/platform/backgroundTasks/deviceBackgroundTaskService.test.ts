@@ -9,6 +9,7 @@ beforeEach(() => {
   handler = jest.fn(async () => {});
   runningTaskKeys = new Set();
   runtime = startRuntime('android', { RNBackgroundFetch: fetchModule });
+  runtime.reactNative.AppState.currentState = 'active';
   service = require('./deviceBackgroundTaskService').createDeviceBackgroundTaskService({
     beginBackgroundTask: taskKey => runningTaskKeys.add(taskKey),
     endBackgroundTask: taskKey => runningTaskKeys.delete(taskKey),
@@ -43,6 +44,19 @@ describe('onTask', () => {
       startOnBoot: true,
       enableHeadless: true,
     });
+  });
+
+  test('configures background fetch only after the fetch that started the process', async () => {
+    runtime.reactNative.AppState.currentState = 'background';
+    const finishSpy = jest.spyOn(fetchModule, 'finish');
+    const configureSpy = jest.spyOn(fetchModule, 'configure');
+    service.onTask(handler);
+
+    await runtime.runHeadlessTask('BackgroundFetch', { taskId: 'fetch-1', timeout: false });
+
+    expect(configureSpy.mock.invocationCallOrder[0]).toBeGreaterThan(
+      finishSpy.mock.invocationCallOrder[0],
+    );
   });
 
   test('runs and finishes a fetch event', async () => {

@@ -1,4 +1,4 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, AppState, Platform } from 'react-native';
 import BackgroundFetch, { type BackgroundFetchConfig } from 'react-native-background-fetch';
 import type { Spec as SystemModule } from '../../specs/NativeWaylistSystem';
 import { logError, logRejection } from '../../utils/errors';
@@ -21,14 +21,7 @@ export function createDeviceBackgroundTaskService(
   let operationCount = 0;
 
   return {
-    onTask(handler) {
-      // React Native never reports a rejected headless task as finished.
-      const runTask = ({ reason }: { reason: BackgroundTaskReason }): Promise<void> =>
-        logRejection(`Background task ${reason}`, handler(reason));
-
-      AppRegistry.registerHeadlessTask(HEADLESS_TASK_NAME, () => runTask);
-      registerBackgroundFetch(() => runTask({ reason: 'fetch' }));
-    },
+    onTask: registerTaskHandler,
 
     async runWithoutSuspension(operation) {
       operationCount += 1;
@@ -43,19 +36,45 @@ export function createDeviceBackgroundTaskService(
   };
 }
 
-function registerBackgroundFetch(runTask: () => Promise<void>): void {
+function registerTaskHandler(handler: (reason: BackgroundTaskReason) => Promise<void>): void {
+  let isFetchConfigured = false;
+
+  /** React Native never reports a rejected headless task as finished. */
+  function runTask(reason: BackgroundTaskReason): Promise<void> {
+    return logRejection(`Background task ${reason}`, handler(reason));
+  }
+
   async function handleFetch(event: { taskId: string; timeout: boolean }): Promise<void> {
     if (!event.timeout) {
-      await runTask();
+      await runTask('fetch');
     }
     BackgroundFetch.finish(event.taskId);
+    configureFetch();
+  }
+
+  function configureFetch(): void {
+    if (isFetchConfigured) {
+      return;
+    }
+    isFetchConfigured = true;
+    // Rejects on iOS while Background App Refresh is off.
+    BackgroundFetch.configure(
+      FETCH_CONFIG,
+      taskId => handleFetch({ taskId, timeout: false }),
+      taskId => handleFetch({ taskId, timeout: true }),
+    ).catch(error => logError('Configuring background fetch', error));
   }
 
   BackgroundFetch.registerHeadlessTask(handleFetch);
-  // Rejects on iOS while Background App Refresh is off.
-  BackgroundFetch.configure(
-    FETCH_CONFIG,
-    taskId => handleFetch({ taskId, timeout: false }),
-    taskId => handleFetch({ taskId, timeout: true }),
-  ).catch(error => logError('Configuring background fetch', error));
+  AppRegistry.registerHeadlessTask(HEADLESS_TASK_NAME, () => async ({ reason }) => {
+    await runTask(reason);
+    configureFetch();
+  });
+
+  // On Android, configuring ends a running fetch job, and one may have started this process.
+  if (Platform.OS === 'ios' || AppState.currentState === 'active') {
+    configureFetch();
+  } else {
+    AppState.addEventListener('change', state => state === 'active' && configureFetch());
+  }
 }
