@@ -22,6 +22,7 @@ export interface Spec extends TurboModule {
     radiusM: number,
   ): Promise<void>;
   unregisterRegion(regionId: string): Promise<void>;
+  unregisterAllRegions(): Promise<void>;
   listQueuedTransitions(): Promise<NativeTransition[]>;
   acknowledgeTransition(transitionId: string): Promise<void>;
   /** Emitted on iOS. Android starts the headless task instead. */

@@ -34,6 +34,10 @@ export class FakeGeofenceService implements GeofenceService {
     this.regions.delete(locationTaskId);
   }
 
+  async unregisterAll(): Promise<void> {
+    this.regions.clear();
+  }
+
   async listQueuedTransitions(): Promise<QueuedTransition[]> {
     return this.queue;
   }

@@ -12,6 +12,8 @@ export interface GeofenceService {
   register(locationTask: LocationTask): Promise<void>;
   /** Does nothing for an id that is not registered. */
   unregister(locationTaskId: string): Promise<void>;
+  /** For when the database's record of the registrations is lost. */
+  unregisterAll(): Promise<void>;
   /** Calls `listener` after a transition is added to the queue. */
   onTransition(listener: (transition: QueuedTransition) => Promise<void>): void;
   /** Returns the queue in order of arrival. */

@@ -10,6 +10,8 @@ export function createDeviceGeofenceService(geofenceModule: GeofenceModule): Geo
 
     unregister: locationTaskId => geofenceModule.unregisterRegion(locationTaskId),
 
+    unregisterAll: () => geofenceModule.unregisterAllRegions(),
+
     onTransition(listener) {
       geofenceModule.onTransition(transition =>
         logRejection('Transition listener', listener(convertTransition(transition))),
