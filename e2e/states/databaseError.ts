@@ -37,6 +37,7 @@ export const states: ScreenState[] = [
       await openCorruptApp(preview, 'sample');
       await preview.setFault('databaseStall', true);
       await preview.phone.getByRole('button', { name: 'Restore this snapshot' }).click();
+      await preview.phone.getByRole('progressbar').waitFor();
     },
   },
   {

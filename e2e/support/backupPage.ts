@@ -1,5 +1,4 @@
 import type { FileChooser } from '@playwright/test';
-
 import { serializeBackup, type Backup } from '../../src/domain/backup/backup';
 import type { Preview } from './Preview';
 
