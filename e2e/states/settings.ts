@@ -33,7 +33,6 @@ export const states: ScreenState[] = [
       await preview.open({ platform: 'ios' });
       await pressSettingsButton(preview, 'Preview');
       await preview.answerPermissionPrompt('deny');
-      await preview.phone.getByText('Notifications are off').scrollIntoViewIfNeeded();
     },
   },
   {
@@ -80,6 +79,7 @@ export const states: ScreenState[] = [
     async arrange(preview) {
       await preview.open();
       await pressSettingsButton(preview, 'About');
+      await preview.phone.getByRole('button', { name: 'Open-source libraries' }).click();
       await preview.phone.getByText('Credits').evaluate(label => label.scrollIntoView());
     },
   },

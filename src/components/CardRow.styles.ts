@@ -8,7 +8,7 @@ export const useStyles = defineStyles(() => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
+    gap: SPACING.xs,
     minHeight: 56,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 10,
@@ -18,9 +18,10 @@ export const useStyles = defineStyles(() => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
+    marginLeft: 10,
   },
   text: { flexGrow: 1, flexShrink: 1 },
-  value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
-  valueText: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 }));

@@ -22,6 +22,8 @@ interface CardRowProps extends RowContent {
   minTextWidth?: number;
   /** The control at the row's end. It moves below the text if it leaves less than `minTextWidth`. */
   children?: ReactNode;
+  /** An icon after `children`. It stays at the row's end at any font scale. */
+  accessory?: ReactNode;
 }
 
 export function CardRow({
@@ -31,6 +33,7 @@ export function CardRow({
   subtitle,
   minTextWidth = 96,
   children,
+  accessory,
 }: CardRowProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -48,6 +51,7 @@ export function CardRow({
         </View>
         {children}
       </View>
+      {accessory}
     </View>
   );
 }
@@ -62,18 +66,12 @@ export function LinkRow({
   const label = [content.title, content.subtitle, value].filter(Boolean).join(', ');
   return (
     <AppPressable accessibilityLabel={label} onPress={() => onPress()}>
-      <CardRow {...content}>
-        <View style={styles.value}>
-          <AppText
-            variant="secondary"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.valueText}
-          >
+      <CardRow {...content} accessory={<Icon icon={ChevronRight} size={18} />}>
+        {value !== undefined && (
+          <AppText variant="secondary" color="textSecondary" numberOfLines={1} style={styles.value}>
             {value}
           </AppText>
-          <Icon icon={ChevronRight} size={18} />
-        </View>
+        )}
       </CardRow>
     </AppPressable>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTabBarLayout } from '../hooks/useTabBarLayout';
-import { SPACING } from '../theme/tokens';
+import { RADII, SPACING } from '../theme/tokens';
 
 interface ScrollContentProps {
   /** Leaves room for the tinted header and the floating tab bar. */
@@ -15,7 +15,7 @@ export function ScrollContent({ isInTab = false, children }: ScrollContentProps)
   const { bottom } = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();
   const padding = isInTab
-    ? { paddingTop: SPACING.gutter, paddingBottom: clearance + SPACING.sm }
+    ? { paddingTop: RADII.header + SPACING.gutter, paddingBottom: clearance + SPACING.sm }
     : { paddingTop: SPACING.xs, paddingBottom: bottom + SPACING.gutter };
 
   return (
@@ -24,6 +24,7 @@ export function ScrollContent({ isInTab = false, children }: ScrollContentProps)
       contentContainerStyle={[styles.content, padding]}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
+      style={isInTab && styles.underHeader}
     >
       {children}
     </ScrollView>
@@ -32,4 +33,6 @@ export function ScrollContent({ isInTab = false, children }: ScrollContentProps)
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.gutter, paddingHorizontal: SPACING.gutter },
+  // Content scrolls behind the header's round corners instead of being cut off below them.
+  underHeader: { marginTop: -RADII.header },
 });

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { showErrorToast } from '../components/ErrorToast';
+import { MONITORING_MESSAGES } from '../components/monitoringMessages';
 import { postTestAlert, type TestAlertResult } from '../redux/thunks/settingsThunks';
 import { logError } from '../utils/errors';
 import { useAppDispatch } from './useAppStore';
@@ -17,7 +19,12 @@ export function useTestAlert(): TestAlert {
 
   async function sendTestAlert(): Promise<void> {
     try {
-      setResult(await dispatch(postTestAlert()));
+      const nextResult = await dispatch(postTestAlert());
+      setResult(nextResult);
+      if (nextResult !== 'posted') {
+        // iOS has no live regions, so VoiceOver would not read the banner that appears.
+        AccessibilityInfo.announceForAccessibility(MONITORING_MESSAGES[nextResult].title);
+      }
     } catch (error) {
       logError('postTestAlert', error);
       setResult(null);

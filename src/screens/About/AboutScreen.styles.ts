@@ -10,6 +10,4 @@ export const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   version: { textAlign: 'center' },
-  library: { flexDirection: 'row', gap: SPACING.md },
-  libraryName: { flex: 1 },
 }));

@@ -32,10 +32,18 @@ test.each([
   expect(screen.getByText(new RegExp(`tiles come from ${expectedProvider}`))).toBeOnTheScreen();
 });
 
-test.each(['Figtree', 'GeoNames', 'OurAirports', 'react-native'])('credits %s', async name => {
+test.each(['Figtree', 'GeoNames', 'OurAirports'])('credits %s', async name => {
   await renderAbout();
 
   expect(screen.getByText(name)).toBeOnTheScreen();
+});
+
+test('lists the libraries when their row is expanded', async () => {
+  await renderAbout();
+
+  await pressButton('Open-source libraries');
+
+  expect(screen.getByText('react-native')).toBeOnTheScreen();
 });
 
 test('LIBRARY_LICENSES equals the dependencies in package.json and their licence fields', () => {

@@ -2,15 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { Mark } from '../../components/Mark';
 import { PageLayout } from '../../components/PageLayout';
-import { Section } from '../../components/Section';
 import { useDependencies } from '../../hooks/useDependencies';
 import { MARK_HEIGHT, MARK_WIDTH } from '../../theme/mark';
 import { useStyles } from './AboutScreen.styles';
 import { Credits } from './Credits';
-import { LIBRARY_LICENSES } from './libraryLicenses';
 import { PrivacySummary } from './PrivacySummary';
 
 export function AboutScreen(): ReactNode {
@@ -35,21 +32,6 @@ export function AboutScreen(): ReactNode {
 
       <PrivacySummary />
       <Credits />
-
-      <Section label="Open-source libraries">
-        <Card isPadded>
-          {Object.entries(LIBRARY_LICENSES).map(([name, license]) => (
-            <View key={name} accessible style={styles.library}>
-              <AppText variant="secondary" style={styles.libraryName}>
-                {name}
-              </AppText>
-              <AppText variant="secondary" color="textSecondary">
-                {license}
-              </AppText>
-            </View>
-          ))}
-        </Card>
-      </Section>
     </PageLayout>
   );
 }

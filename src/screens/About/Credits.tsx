@@ -7,6 +7,7 @@ import { RowGroup } from '../../components/Card';
 import { CardRow } from '../../components/CardRow';
 import { Section } from '../../components/Section';
 import { useDependencies } from '../../hooks/useDependencies';
+import { LibraryList } from './LibraryList';
 
 export function Credits(): ReactNode {
   const { platform } = useDependencies().deviceInfo;
@@ -35,6 +36,7 @@ export function Credits(): ReactNode {
             subtitle="AndroidX, Kotlin and Guava: Apache-2.0. Google Play services: Google’s own terms."
           />
         )}
+        <LibraryList />
       </RowGroup>
     </Section>
   );

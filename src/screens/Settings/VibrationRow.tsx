@@ -34,6 +34,7 @@ export function VibrationRow({ value, onChange }: VibrationRowProps): ReactNode 
         <Button variant="tonal" icon={Play} label="Preview" onPress={sendTestAlert} />
       </CardRow>
       <View style={styles.content}>
+        {result && <NotificationBanner />}
         <SegmentedControl
           accessibilityLabel="Vibration"
           labels={LABELS}
@@ -45,7 +46,6 @@ export function VibrationRow({ value, onChange }: VibrationRowProps): ReactNode 
             iOS uses this pattern only while Waylist is open.
           </AppText>
         )}
-        {result && <NotificationBanner />}
       </View>
     </>
   );

@@ -44,13 +44,14 @@ export function SoundRow({ soundId, isSelected, onPress }: SoundRowProps): React
         tone={isSelected ? 'primary' : 'neutral'}
         title={name}
         subtitle={description}
-      >
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          color={isSelected ? 'primary' : 'outline'}
-          size={24}
-        />
-      </CardRow>
+        accessory={
+          <Icon
+            icon={isSelected ? CircleCheck : Circle}
+            color={isSelected ? 'primary' : 'outline'}
+            size={24}
+          />
+        }
+      />
     </AppPressable>
   );
 }
