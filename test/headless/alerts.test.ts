@@ -71,8 +71,8 @@ describe('Done, pressed after the process has died', () => {
     expect([...device.geofence.regionIds]).toEqual([]);
   });
 
-  test('refreshes the widgets once', () => {
-    expect(device.widget.refreshWidgets).toHaveBeenCalledTimes(1);
+  test('refreshes the widgets for the commit and for the unregistered region', () => {
+    expect(device.widget.refreshWidgets).toHaveBeenCalledTimes(2);
   });
 });
 
