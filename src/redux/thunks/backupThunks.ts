@@ -97,7 +97,7 @@ export function recoverDatabase(backup: Backup, onProgress?: ProgressListener): 
 
       await snapshotDirectory.writeTextFile(RECOVERY_FILE_NAME, serializeBackup(recovery));
       await database.archiveFile();
-      await dispatch(restoreBackup(recovery, onProgress));
+      await dispatch(restoreIntoNewDatabase(recovery, onProgress));
       await logRejection('deleteFile', snapshotDirectory.deleteFile(RECOVERY_FILE_NAME));
     });
 }
@@ -107,7 +107,7 @@ function resumeRecovery(): AppThunk {
     if (!(await context.database.read(hasStoredItems))) {
       try {
         const backup = await snapshotService.readSnapshot(context, RECOVERY_FILE_NAME);
-        await dispatch(restoreBackup(backup));
+        await dispatch(restoreIntoNewDatabase(backup));
       } catch (error) {
         // The new database opens, but its empty list is not the user's.
         dispatch(databaseFailed('corrupt'));
@@ -115,5 +115,13 @@ function resumeRecovery(): AppThunk {
       }
     }
     await context.snapshotDirectory.deleteFile(RECOVERY_FILE_NAME);
+  };
+}
+
+/** The record of the registered regions went with the old database, so they are removed first. */
+function restoreIntoNewDatabase(backup: Backup, onProgress?: ProgressListener): AppThunk {
+  return async (dispatch, _getState, { geofenceService }) => {
+    await logRejection('unregisterAll', geofenceService.unregisterAll());
+    await dispatch(restoreBackup(backup, onProgress));
   };
 }

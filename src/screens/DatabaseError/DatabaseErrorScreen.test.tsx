@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { addSnapshot, buildBackup, buildPickedFile } from '../../../test/backupFactories';
-import { buildTasks } from '../../../test/factories';
+import {
+  buildLinkedTask,
+  buildLocationTask,
+  buildTasks,
+  LOCATION_TASK_ID,
+} from '../../../test/factories';
 import {
   allowLoggedErrors,
   createFakeDevice,
@@ -145,6 +150,19 @@ describe('a corrupt database', () => {
 
     expect(queryListTab()).toBeOnTheScreen();
     expect(app.sqlDriver.archivedFiles.map(hasDamagedPage)).toEqual([true]);
+  });
+
+  test('leaves only the recovered regions registered', async () => {
+    const backup = buildBackup({
+      locationTasks: [buildLocationTask()],
+      tasks: [buildLinkedTask()],
+    });
+    const app = await launchApp(await createCorruptDevice([backup]));
+    await app.geofenceService.register(buildLocationTask({ id: 'lost' }));
+
+    await pressButton('Restore this snapshot');
+
+    expect([...app.geofenceService.regions.keys()]).toEqual([LOCATION_TASK_ID]);
   });
 
   test('leaves performance data off, since its setting cannot be read', async () => {
