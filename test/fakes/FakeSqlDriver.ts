@@ -14,10 +14,12 @@ export class FakeSqlDriver implements SqlDriver, DatabaseFile {
 
   private readonly sqlJs: SqlJsStatic;
   private database: Database;
+  private loadedBytes: Uint8Array | undefined;
 
   constructor(sqlJs: SqlJsStatic, fileBytes?: Uint8Array) {
     this.sqlJs = sqlJs;
     this.database = new sqlJs.Database(fileBytes);
+    this.loadedBytes = fileBytes;
   }
 
   async execute<Row>(statement: string, parameters: SqlValue[] = []): Promise<Row[]> {
@@ -46,7 +48,12 @@ export class FakeSqlDriver implements SqlDriver, DatabaseFile {
   }
 
   async archive(): Promise<void> {
-    this.archivedFiles.push(this.database.export());
+    try {
+      this.archivedFiles.push(this.database.export());
+    } catch {
+      // sql.js cannot export a file that SQLite cannot read. Nothing was written to such a file.
+      this.archivedFiles.push(this.loadedBytes ?? new Uint8Array());
+    }
     this.replaceFile();
   }
 
@@ -60,6 +67,7 @@ export class FakeSqlDriver implements SqlDriver, DatabaseFile {
   replaceFile(fileBytes?: Uint8Array): void {
     this.database.close();
     this.database = new this.sqlJs.Database(fileBytes);
+    this.loadedBytes = fileBytes;
   }
 
   /** Makes every write fail as on a full disk, or work again. */
