@@ -31,7 +31,7 @@ export function IntervalRow({ ruleForm, onChange }: RuleFieldProps): ReactNode {
   }
 
   return (
-    <CardRow icon={Repeat} title={title}>
+    <CardRow icon={Repeat} title={title} minTextWidth={72}>
       <View style={styles.stepper}>
         <IconButton
           icon={Minus}

@@ -27,6 +27,7 @@ export function StartDateRow({
   return (
     <CardRow
       icon={Calendar}
+      minTextWidth={72}
       title={hasStarted ? 'Started on' : 'Starts on'}
       subtitle={isMoved ? 'The first matching day' : undefined}
     >

@@ -14,6 +14,7 @@ import { selectSchedule } from '../../redux/slices/schedulesSlice';
 import { useStyles } from './SummaryCard.styles';
 
 const NEXT_DATE_COUNT = 3;
+const NO_BREAK_SPACE = '\u00a0';
 
 interface SummaryCardProps {
   /** Null for a new schedule. */
@@ -37,6 +38,9 @@ export function SummaryCard({ scheduleId, rule, addTime, isActive }: SummaryCard
     getCursorAfterEdit(lastGeneratedDate, today),
     NEXT_DATE_COUNT,
   );
+  const dateLabels = nextDates.map(date =>
+    formatShortDate(date, today).replaceAll(' ', NO_BREAK_SPACE),
+  );
   const isDueNow = nextDates[0] === today && addTime <= getLocalTime(clock.getNowMs());
 
   return (
@@ -45,9 +49,7 @@ export function SummaryCard({ scheduleId, rule, addTime, isActive }: SummaryCard
         {describeRule(rule)}
       </AppText>
       <AppText variant="secondary" color="onScheduleContainer" style={styles.detail}>
-        {isActive
-          ? `Next: ${nextDates.map(date => formatShortDate(date, today)).join(' · ')}`
-          : 'Adds nothing while paused'}
+        {isActive ? `Next: ${dateLabels.join(' · ')}` : 'Adds nothing while paused'}
       </AppText>
       {isActive && isDueNow && (
         <AppText variant="secondary" color="onScheduleContainer">

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Separator } from '../../components/Card';
@@ -19,6 +19,8 @@ import type { ScheduleItem } from './scheduleItems';
 import { describeNextOccurrence } from './scheduleLabels';
 import { useStyles } from './ScheduleRow.styles';
 
+const LARGE_FONT_SCALE = 1.5;
+
 export function ScheduleRow({ item }: { item: ScheduleItem }): ReactNode {
   const { schedule, isFirst, isLast } = item;
   const styles = useStyles();
@@ -26,6 +28,7 @@ export function ScheduleRow({ item }: { item: ScheduleItem }): ReactNode {
   const commit = useCommit();
   const today = useAppSelector(selectToday);
   const uses24HourClock = useAppSelector(selectUses24HourClock);
+  const hasRoomForTile = useWindowDimensions().fontScale < LARGE_FONT_SCALE;
   const ruleText = describeRule(schedule);
   const nextText = describeNextOccurrence(schedule, today, uses24HourClock);
   const willNotify = schedule.active && schedule.notify;
@@ -34,7 +37,7 @@ export function ScheduleRow({ item }: { item: ScheduleItem }): ReactNode {
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       {!isFirst && (
-        <View style={styles.separator}>
+        <View style={hasRoomForTile && styles.separator}>
           <Separator />
         </View>
       )}
@@ -44,7 +47,7 @@ export function ScheduleRow({ item }: { item: ScheduleItem }): ReactNode {
           onPress={() => navigation.navigate('ScheduleEdit', { schedule })}
           style={styles.link}
         >
-          <DateTile date={schedule.nextDate} />
+          {hasRoomForTile && <DateTile date={schedule.nextDate} />}
           <View style={styles.text}>
             <AppText variant="row" numberOfLines={3}>
               {schedule.title}

@@ -41,6 +41,7 @@ export function DueDateSection({ task, draft, onChange }: DueDateSectionProps): 
               {...labels}
               isSelected={dueDate === draft.dueDate}
               onPress={() => changeDueDate(dueDate)}
+              style={styles.chip}
             />
           ))}
         </View>
@@ -84,4 +85,5 @@ const styles = StyleSheet.create({
     padding: SPACING.gutter,
     paddingBottom: 6,
   },
+  chip: { flexGrow: 1, paddingHorizontal: 6 },
 });

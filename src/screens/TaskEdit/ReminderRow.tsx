@@ -1,13 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CardRow } from '../../components/CardRow';
+import { Separator } from '../../components/Card';
+import { CardRow, SwitchRow } from '../../components/CardRow';
 import { PickerButton } from '../../components/PickerButton';
-import { Switch } from '../../components/Switch';
 import type { Task } from '../../domain/task';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useReminderAccess } from '../../hooks/useReminderAccess';
-import { SPACING } from '../../theme/tokens';
 import { ReminderNote } from './ReminderNote';
 import { getDefaultReminderTime, getReminderState } from './reminderTime';
 
@@ -37,39 +36,27 @@ export function ReminderRow({
 
   return (
     <>
-      <CardRow icon={Bell} title="Remind me">
-        <View style={styles.controls}>
-          {reminderTime !== null && (
+      <SwitchRow
+        icon={Bell}
+        title="Remind me"
+        isOn={reminderTime !== null}
+        onChange={toggleReminder}
+      />
+      {reminderTime !== null && (
+        <>
+          <Separator isInset />
+          <CardRow icon={Clock} title="Time">
             <PickerButton
               mode="time"
               title="Reminder time"
               value={reminderTime}
               onChange={onChange}
             />
-          )}
-          <Switch
-            accessibilityLabel="Remind me"
-            isOn={reminderTime !== null}
-            onChange={toggleReminder}
-          />
-        </View>
-      </CardRow>
-      {reminderTime !== null && (
-        <ReminderNote state={getReminderState(task, dueDate, reminderTime, clock.getNowMs())} />
+          </CardRow>
+          <ReminderNote state={getReminderState(task, dueDate, reminderTime, clock.getNowMs())} />
+        </>
       )}
       {reminderAccessDialog}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'center',
-    alignContent: 'center',
-    gap: SPACING.md,
-    minHeight: 40,
-  },
-});
