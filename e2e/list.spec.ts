@@ -32,12 +32,25 @@ test('a list from the clipboard is added without the typed text', async ({ previ
   await expect(getQuickAdd(phone)).toHaveValue('Ring the vet');
 });
 
-test('a new task is scrolled into view', async ({ preview, phone }) => {
+test('a new task is scrolled into view, with the field still focused', async ({
+  preview,
+  phone,
+}) => {
   await openAtEndOfLongList(preview);
 
   await getQuickAdd(phone).pressSequentially('Milk\n');
 
   await expect(getRow(phone, 'Milk')).toBeInViewport({ ratio: 1 });
+  await expect(getQuickAdd(phone)).toBeFocused();
+});
+
+test('search narrows its results key by key', async ({ preview, phone, page }) => {
+  await openAtEndOfLongList(preview);
+  await phone.getByRole('button', { name: 'Search', exact: true }).click();
+
+  await page.keyboard.type('task 27', { delay: 100 });
+
+  await expect.poll(() => listRowTitles(phone)).toEqual(['Task 27']);
 });
 
 test('the last row stays above the undo bar', async ({ preview, phone }) => {

@@ -79,6 +79,19 @@ test.describe('drag', () => {
     await expect.poll(() => listRowTitles(phone)).toEqual(['Milk', 'Tea', 'Bread', 'Eggs']);
   });
 
+  test('lifts the row where it is after a banner has appeared', async ({ preview, phone }) => {
+    await preview.open({ data: 'sample' });
+    await preview.setConditions({ locationServicesEnabled: false });
+    await preview.enterForeground();
+    await phone.getByText('Your phone’s location is off').waitFor();
+
+    await startLongPressDrag(getRow(phone, 'Buy milk'), {});
+
+    const rowBox = (await phone.getByText('Buy milk').nth(0).boundingBox())!;
+    const liftedBox = (await phone.getByText('Buy milk').nth(1).boundingBox())!;
+    expect(Math.abs(liftedBox.y - rowBox.y)).toBeLessThan(2);
+  });
+
   test('stores the new order', async ({ preview, phone, page }) => {
     await preview.open({ data });
 

@@ -5,7 +5,7 @@ import { performAction } from './renderApp';
 type Element = ReturnType<typeof screen.getByRole>;
 
 function getCellTop(element: Element): number {
-  return StyleSheet.flatten(element.props.style)?.top ?? getCellTop(element.parent);
+  return StyleSheet.flatten(element.props.style)?.top ?? getCellTop(element.parent!);
 }
 
 /** From top to bottom. FlashList recycles its cells, so the tree's order is another. */

@@ -30,7 +30,7 @@ export function AllTasks({ listRef }: { listRef: ListRef }): ReactNode {
     storedOpenTasks,
     storedDoneTasks,
   );
-  const { orderedTasks, dragHandlers, activeDrag } = useTaskDrag(openTasks);
+  const { orderedTasks, dragHandlers, activeDrag, trackScroll } = useTaskDrag(openTasks);
   const items = useMemo(
     () => buildListItems({ openTasks: orderedTasks, doneTasks, toggles, doneCount, isExpanded }),
     [doneCount, doneTasks, isExpanded, orderedTasks, toggles],
@@ -50,6 +50,7 @@ export function AllTasks({ listRef }: { listRef: ListRef }): ReactNode {
         emptyState={<NoTasksState />}
         onToggle={toggleTask}
         onEndReached={hasNextPage ? loadNextPage : undefined}
+        onScroll={trackScroll}
         dragHandlers={dragHandlers}
         liftedTaskId={activeDrag?.task.id}
       />

@@ -1,6 +1,6 @@
 import { FlashList, useLayoutState, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { UNDO_BAR_MAX_HEIGHT } from '../../components/UndoBar.styles';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -21,6 +21,7 @@ interface TaskListProps {
   emptyState: ReactElement | null;
   onToggle: ToggleHandler;
   onEndReached?(): void;
+  onScroll?(offset: number): void;
   /** Without them, rows cannot be reordered. */
   dragHandlers?: DragHandlers;
   /** Its row is invisible, and marks the gap that the lifted copy will fill. */
@@ -48,6 +49,7 @@ export function TaskList({
   emptyState,
   onToggle,
   onEndReached,
+  onScroll,
   dragHandlers,
   liftedTaskId,
 }: TaskListProps): ReactNode {
@@ -83,11 +85,12 @@ export function TaskList({
         CellRendererComponent={ListCell}
         ListHeaderComponent={<MeasuredHeader>{header}</MeasuredHeader>}
         ListEmptyComponent={emptyState}
-        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         // It would hide a task added at the top, and scroll the list during a reorder.
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onEndReached}
+        onScroll={event => onScroll?.(event.nativeEvent.contentOffset.y)}
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       />
     </CellContext>

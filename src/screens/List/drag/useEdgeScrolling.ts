@@ -21,12 +21,12 @@ const MAX_FRAME_MS = 50;
 /** Scrolls while the row at `rowTop` is near an edge, and returns the list's scroll offset. */
 export function useEdgeScrolling(
   listRef: ListRef,
-  { index, rowCount, isReleased, translationY }: ActiveDrag,
+  { index, rowCount, startScrollOffset, isReleased, translationY }: ActiveDrag,
   rowTop: DerivedValue<number>,
 ): SharedValue<number> {
   const list = getMountedList(listRef);
   const visibleHeight = list.getWindowSize().height - useTabBarLayout().clearance;
-  const scrollOffset = useSharedValue(list.getAbsoluteLastScrollOffset());
+  const scrollOffset = useSharedValue(startScrollOffset);
   const limits = useSharedValue({ maxRowTop: Infinity, maxScrollOffset: 0 });
 
   // Heights are estimates until their rows have been rendered, so this runs again at each index.

@@ -26,7 +26,7 @@ export function useLiftedRowStyle(listRef: ListRef, drag: ActiveDrag): AnimatedS
   const list = getMountedList(listRef);
   // `rowY` is relative to the list's content. The tops are relative to its viewport.
   const [rowY, setRowY] = useState(() => getRowLayout(list, index).y);
-  const [startTop] = useState(() => rowY - list.getAbsoluteLastScrollOffset());
+  const [startTop] = useState(() => rowY - drag.startScrollOffset);
   const rowTop = useDerivedValue(() => startTop + translationY.get());
   const scrollOffset = useEdgeScrolling(listRef, drag, rowTop);
   const scale = useSharedValue(1);

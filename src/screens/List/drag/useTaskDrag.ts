@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { Task } from '../../../domain/task';
 import { useCommit } from '../../../hooks/useCommit';
@@ -20,6 +20,7 @@ export interface ActiveDrag {
   /** Where the row lands if it is released now. */
   index: number;
   rowCount: number;
+  startScrollOffset: number;
   isReleased: boolean;
   translationY: SharedValue<number>;
   onChangeIndex(index: number): void;
@@ -32,6 +33,8 @@ interface TaskDrag {
   orderedTasks: Task[];
   dragHandlers: DragHandlers;
   activeDrag: ActiveDrag | null;
+  /** FlashList's own record of the offset is wrong after its header has changed height. */
+  trackScroll(offset: number): void;
 }
 
 /**
@@ -43,6 +46,8 @@ export function useTaskDrag(tasks: Task[]): TaskDrag {
   const { haptics } = useDependencies();
   const activeTaskId = useSharedValue<string | null>(null);
   const translationY = useSharedValue(0);
+  const scrollOffset = useRef(0);
+  const [startScrollOffset, setStartScrollOffset] = useState(0);
   const [liftedTaskId, setLiftedTaskId] = useState<string | null>(null);
   const [isReleased, setIsReleased] = useState(false);
   const [move, setMove] = useState<PendingMove | null>(null);
@@ -55,12 +60,17 @@ export function useTaskDrag(tasks: Task[]): TaskDrag {
       onStart(taskId) {
         haptics.trigger('mediumImpact');
         setLiftedTaskId(taskId);
+        setStartScrollOffset(scrollOffset.current);
         setIsReleased(false);
       },
       onRelease: () => setIsReleased(true),
     }),
     [activeTaskId, haptics, translationY],
   );
+
+  function trackScroll(offset: number): void {
+    scrollOffset.current = offset;
+  }
 
   const index =
     liftedTaskId === null ? -1 : orderedTasks.findIndex(({ id }) => id === liftedTaskId);
@@ -70,7 +80,7 @@ export function useTaskDrag(tasks: Task[]): TaskDrag {
       setLiftedTaskId(null);
       setMove(null);
     }
-    return { orderedTasks, dragHandlers, activeDrag: null };
+    return { orderedTasks, dragHandlers, activeDrag: null, trackScroll };
   }
 
   const task = orderedTasks[index];
@@ -78,6 +88,7 @@ export function useTaskDrag(tasks: Task[]): TaskDrag {
     task,
     index,
     rowCount: orderedTasks.length,
+    startScrollOffset,
     isReleased,
     translationY,
     onChangeIndex(newIndex) {
@@ -93,5 +104,5 @@ export function useTaskDrag(tasks: Task[]): TaskDrag {
       setMove(currentMove => (currentMove === move ? null : currentMove));
     },
   };
-  return { orderedTasks, dragHandlers, activeDrag };
+  return { orderedTasks, dragHandlers, activeDrag, trackScroll };
 }
