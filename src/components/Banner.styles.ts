@@ -9,5 +9,7 @@ export const useStyles = defineStyles(() => ({
     borderRadius: RADII.card,
   },
   content: { flex: 1, gap: 10 },
+  dismissibleTitle: { marginRight: SPACING.xxl },
+  dismissButton: { position: 'absolute', top: 0, right: 0, padding: 15 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 }));

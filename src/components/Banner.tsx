@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useTheme } from '../theme/ThemeProvider';
 import { TONES, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
@@ -37,14 +38,15 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const { background, foreground } = TONES[tone];
 
   return (
     <View style={[styles.banner, { backgroundColor: useTheme().colors[background] }]}>
-      <Icon icon={icon} color={foreground} size={22} strokeWidth={2} />
+      {!isNarrow && <Icon icon={icon} color={foreground} size={22} strokeWidth={2} />}
       <View style={styles.content}>
         <View accessible role="alert" aria-live="polite">
-          <AppText variant="button" color={foreground}>
+          <AppText variant="button" color={foreground} style={onDismiss && styles.dismissibleTitle}>
             {title}
           </AppText>
           {message !== undefined && (
@@ -62,13 +64,15 @@ export function Banner({
         )}
       </View>
       {onDismiss && (
-        <IconButton
-          icon={X}
-          accessibilityLabel="Dismiss"
-          color={foreground}
-          diameter={24}
-          onPress={onDismiss}
-        />
+        <View style={styles.dismissButton}>
+          <IconButton
+            icon={X}
+            accessibilityLabel="Dismiss"
+            color={foreground}
+            diameter={24}
+            onPress={onDismiss}
+          />
+        </View>
       )}
     </View>
   );

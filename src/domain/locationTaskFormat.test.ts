@@ -1,5 +1,5 @@
 import { buildLocationTask, TODAY } from '../../test/factories';
-import { describeAlertWindow } from './locationTaskFormat';
+import { describeAlertWindow, describeDistance } from './locationTaskFormat';
 
 test.each([
   ['', {}],
@@ -15,4 +15,11 @@ test('describes the hours on a 12-hour clock', () => {
   const locationTask = buildLocationTask({ activeStartTime: '09:00', activeEndTime: '17:00' });
 
   expect(describeAlertWindow(locationTask, TODAY, false)).toBe('9:00 AM–5:00 PM');
+});
+
+test.each([
+  [19, 'Right here'],
+  [20, '20 m away'],
+])('describes a distance of %i m as "%s"', (distanceM, expected) => {
+  expect(describeDistance(distanceM)).toBe(expected);
 });

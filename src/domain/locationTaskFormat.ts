@@ -1,8 +1,16 @@
 import { formatInlineDate, formatTime } from './dateFormat';
 import type { GeoPoint } from './geo';
-import { MAX_MONITORED_COUNT, type AlertWindow } from './locationTask';
-import { formatNumber } from './numberFormat';
+import type { AlertWindow } from './locationTask';
+import { formatDistance, formatNumber } from './numberFormat';
 import { describeRule } from './recurrenceSummary';
+
+/** A phone's position is rarely more accurate than this. */
+const MIN_SHOWN_DISTANCE_M = 20;
+
+/** "350 m away" or "Right here" */
+export function describeDistance(distanceM: number): string {
+  return distanceM < MIN_SHOWN_DISTANCE_M ? 'Right here' : `${formatDistance(distanceM)} away`;
+}
 
 /** "1,500 m" */
 export function formatRadius(radiusM: number): string {
@@ -12,11 +20,6 @@ export function formatRadius(radiusM: number): string {
 /** "51.50000, -0.12000" */
 export function formatCoordinates({ latitude, longitude }: GeoPoint): string {
   return `${latitude.toFixed(5)}, ${longitude.toFixed(5)}`;
-}
-
-/** "3 of 20 places monitored" */
-export function formatMonitoredCount(monitoredCount: number): string {
-  return `${monitoredCount} of ${MAX_MONITORED_COUNT} places monitored`;
 }
 
 /** Joins the phrases that are present with a dot. */

@@ -1,10 +1,11 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Card } from '../../components/Card';
 import { SwitchRow } from '../../components/CardRow';
 import { CauseBanner } from '../../components/MonitoringBanner';
+import { MONITORING_MESSAGES } from '../../components/monitoringMessages';
 import { MAX_MONITORED_COUNT } from '../../domain/locationTask';
-import { formatMonitoredCount } from '../../domain/locationTaskFormat';
 
 interface MonitoringFieldProps {
   isRequested: boolean;
@@ -21,7 +22,13 @@ export function MonitoringField({
 }: MonitoringFieldProps): ReactNode {
   const isAtLimit = otherMonitoredCount >= MAX_MONITORED_COUNT;
   const isOn = isRequested && !isAtLimit;
+  const monitoredCount = otherMonitoredCount + (isOn ? 1 : 0);
   const [isRefused, setIsRefused] = useState(isRequested && isAtLimit);
+
+  function showRefusal(): void {
+    setIsRefused(true);
+    AccessibilityInfo.announceForAccessibility(MONITORING_MESSAGES['limit-reached'].title);
+  }
 
   return (
     <>
@@ -31,9 +38,9 @@ export function MonitoringField({
           icon={BellRing}
           tone={isOn ? 'primary' : 'neutral'}
           title="Monitoring"
-          subtitle={formatMonitoredCount(otherMonitoredCount + Number(isOn))}
+          subtitle={`${monitoredCount} of ${MAX_MONITORED_COUNT} places monitored`}
           isOn={isOn}
-          onChange={isAtLimit ? () => setIsRefused(true) : onChange}
+          onChange={isAtLimit ? showRefusal : onChange}
         />
       </Card>
     </>

@@ -2,7 +2,7 @@ import { defineStyles } from '../../theme/defineStyles';
 import { SPACING } from '../../theme/tokens';
 
 export const useStyles = defineStyles(({ colors }) => ({
-  container: { flexShrink: 1, maxHeight: '52%', marginHorizontal: SPACING.gutter },
+  container: { flexShrink: 1, maxHeight: '62%', marginHorizontal: SPACING.gutter },
   card: { flexShrink: 1 },
   content: { gap: SPACING.md, padding: SPACING.gutter, paddingBottom: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginRight: -SPACING.sm },

@@ -12,6 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Switch } from '../../components/Switch';
 import type { LocationTask } from '../../domain/locationTask';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { CHROME_MAX_FONT_SCALE, DURATIONS_MS } from '../../theme/tokens';
 import { CardNotes } from './CardNotes';
 import { CardTasks } from './CardTasks';
@@ -26,6 +27,7 @@ interface LocationTaskCardProps {
 
 export function LocationTaskCard({ locationTask, onClose }: LocationTaskCardProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const { id, placeName, monitoring } = locationTask;
   const { regionText, alertWindowText, statusText } = useLocationTaskLabels(locationTask);
@@ -38,7 +40,7 @@ export function LocationTaskCard({ locationTask, onClose }: LocationTaskCardProp
       <Card isFloating onAccessibilityEscape={onClose} style={styles.card}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.header}>
-            <IconTile icon={MapPin} tone={statusText.tone} size={50} />
+            {!isNarrow && <IconTile icon={MapPin} tone={statusText.tone} size={50} />}
             <View style={styles.headerText}>
               <AppText role="heading" variant="heading">
                 {placeName}

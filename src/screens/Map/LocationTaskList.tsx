@@ -7,10 +7,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { MarkIllustration } from '../../components/Illustration';
 import { SectionLabel } from '../../components/Section';
 import type { LocationTask } from '../../domain/locationTask';
-import { formatMonitoredCount } from '../../domain/locationTaskFormat';
+import { formatCount } from '../../domain/numberFormat';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { MapAvailability } from '../../platform/deviceInfo/DeviceInfo';
-import { selectMonitoredCount } from '../../redux/monitoringSelectors';
 import { selectLocationTasks } from '../../redux/slices/locationTasksSlice';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { EMPTY_MAP_MESSAGE } from './EmptyMapHint';
@@ -43,7 +42,6 @@ export function LocationTaskList({
   onSelect,
 }: LocationTaskListProps): ReactNode {
   const locationTasks = useAppSelector(selectLocationTasks);
-  const monitoredCount = useAppSelector(selectMonitoredCount);
   const rows = useMemo(() => sortByPlaceName(locationTasks), [locationTasks]);
   const isMapAvailable = mapAvailability === 'available';
 
@@ -70,7 +68,7 @@ export function LocationTaskList({
                 message={`${UNAVAILABILITY_CAUSES[mapAvailability]} To add a place, search for it, or tap + when you are there.`}
               />
             )}
-            {rows.length > 0 && <SectionLabel label={formatMonitoredCount(monitoredCount)} />}
+            {rows.length > 0 && <SectionLabel label={formatCount(rows.length, 'place')} />}
           </View>
         }
         ListEmptyComponent={
@@ -82,10 +80,10 @@ export function LocationTaskList({
             }
           />
         }
-        contentContainerStyle={{
-          paddingHorizontal: SPACING.gutter,
-          paddingBottom: padding.bottom + ADD_BUTTON_CLEARANCE,
-        }}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: padding.bottom + ADD_BUTTON_CLEARANCE },
+        ]}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -95,5 +93,6 @@ export function LocationTaskList({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
+  header: { gap: SPACING.md, paddingVertical: SPACING.sm },
 });

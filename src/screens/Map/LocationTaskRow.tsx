@@ -7,6 +7,7 @@ import { Separator } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Switch } from '../../components/Switch';
 import type { LocationTask } from '../../domain/locationTask';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { TONES } from '../../theme/tones';
 import { useStyles } from './LocationTaskRow.styles';
 import { useLocationTaskLabels } from './useLocationTaskLabels';
@@ -26,20 +27,21 @@ export function LocationTaskRow({
   onPress,
 }: LocationTaskRowProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const { id, placeName, monitoring } = locationTask;
   const { regionText, statusText } = useLocationTaskLabels(locationTask);
   const setMonitoring = useMonitoringSwitch(id);
 
   return (
     <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-      {!isFirst && <Separator isInset />}
+      {!isFirst && <Separator isInset={!isNarrow} />}
       <View style={styles.row}>
         <AppPressable
           accessibilityLabel={`${placeName}, ${regionText}, ${statusText.label}`}
           onPress={onPress}
           style={styles.link}
         >
-          <IconTile icon={MapPin} tone={statusText.tone} />
+          {!isNarrow && <IconTile icon={MapPin} tone={statusText.tone} />}
           <View style={styles.text}>
             <AppText variant="row" numberOfLines={2}>
               {placeName}

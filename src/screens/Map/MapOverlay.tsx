@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { MapViewProps } from '../../platform/map/MapViewProps';
-import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { RADII, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 
 const BUTTON_COLUMN_HEIGHT = 2 * TOUCH_TARGET + SPACING.xl;
 
@@ -46,7 +46,12 @@ export function MapOverlay({
 }
 
 const styles = StyleSheet.create({
-  banner: { flexGrow: 0, marginHorizontal: SPACING.gutter },
+  banner: {
+    flexGrow: 0,
+    maxHeight: '45%',
+    marginHorizontal: SPACING.gutter,
+    borderRadius: RADII.card,
+  },
   uncoveredArea: { flex: 1, minHeight: SPACING.sm, pointerEvents: 'box-none' },
   buttons: { position: 'absolute', right: SPACING.gutter, bottom: SPACING.gutter, gap: SPACING.sm },
 });

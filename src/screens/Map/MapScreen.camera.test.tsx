@@ -20,6 +20,10 @@ import { DEFAULT_MAP_REGION } from '../../domain/mapRegion';
 const VIENNA_REGION = { lat: 48.2, lon: 16.4, zoom: 12 };
 const USER_REGION = { lat: 51.53, lon: -0.12, zoom: 16 };
 
+function touchMap() {
+  return fireMapEvent('startShouldSetResponderCapture');
+}
+
 function countMountedMaps() {
   return screen.queryAllByTestId('map', { includeHiddenElements: true }).length;
 }
@@ -70,7 +74,7 @@ describe('the region', () => {
 
   test('ignores a late position after the user has touched the map', async () => {
     const sendFix = await renderMapBeforeFix();
-    await fireMapEvent('touchStart');
+    await touchMap();
 
     await sendFix();
 
@@ -117,7 +121,7 @@ describe('the locate button', () => {
       conditions: FRESH_INSTALL_CONDITIONS,
       position: OUTSIDE_POSITION,
     });
-    await fireMapEvent('touchStart');
+    await touchMap();
 
     await pressButton('Show my position');
 

@@ -32,9 +32,14 @@ export function PinMap({ camera, selectedId, ...mapProps }: PinMapProps): ReactN
     [locationTasks, selectedId, statuses],
   );
 
+  // Only a touch proves a move by the user: layout and padding also change the region.
+  function observeTouch(): boolean {
+    camera.stopFollowingUser();
+    return false;
+  }
+
   return (
-    // A touch identifies a move by the user. Region changes also come from layout and padding.
-    <View onTouchStart={camera.stopFollowingUser} style={StyleSheet.absoluteFill}>
+    <View onStartShouldSetResponderCapture={observeTouch} style={StyleSheet.absoluteFill}>
       {camera.region && (
         <MapView
           ref={camera.mapRef}

@@ -1,7 +1,11 @@
 import { getDistanceM } from '../../domain/geo';
 import type { LocationTask } from '../../domain/locationTask';
-import { describeAlertWindow, formatRadius, joinPhrases } from '../../domain/locationTaskFormat';
-import { formatDistance } from '../../domain/numberFormat';
+import {
+  describeAlertWindow,
+  describeDistance,
+  formatRadius,
+  joinPhrases,
+} from '../../domain/locationTaskFormat';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectMonitoringStatus, selectRecentPosition } from '../../redux/monitoringSelectors';
 import { selectNowMs, selectToday } from '../../redux/slices/appSlice';
@@ -24,7 +28,7 @@ export function useLocationTaskLabels(locationTask: LocationTask): LocationTaskL
 
   return {
     regionText: joinPhrases([
-      position && `${formatDistance(getDistanceM(position, locationTask))} away`,
+      position && describeDistance(getDistanceM(position, locationTask)),
       `${formatRadius(locationTask.radiusM)} circle`,
     ]),
     alertWindowText: describeAlertWindow(locationTask, today, uses24HourClock),
