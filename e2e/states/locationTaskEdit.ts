@@ -5,7 +5,13 @@ import {
   LOCATION_TASK_ID,
 } from '../../test/factories';
 import { expect } from '../support/fixtures';
-import { buildPostOffice, openEditor, openMap, pressButton } from '../support/mapActions';
+import {
+  buildPostOffice,
+  openEditor,
+  openMap,
+  pressButton,
+  type OpenOptions,
+} from '../support/mapActions';
 import type { Preview } from '../support/Preview';
 import type { ScreenState } from '../support/screenStates';
 
@@ -16,10 +22,7 @@ const PARCEL = buildPostOffice({
   activeEndTime: '17:00',
 });
 
-async function openNewPlace(
-  preview: Preview,
-  options: Parameters<Preview['open']>[0],
-): Promise<void> {
+async function openNewPlace(preview: Preview, options: OpenOptions): Promise<void> {
   await openMap(preview, { data: {}, ...options });
   await pressButton(preview, 'Add a place reminder');
 }
@@ -38,7 +41,12 @@ export const states: ScreenState[] = [
   },
   {
     name: 'location-task-edit-name-loading',
-    arrange: preview => openNewPlace(preview, { faults: { lookupStall: true } }),
+    async arrange(preview) {
+      await openMap(preview, { data: {}, faults: { lookupStall: true } });
+      // With the clock stopped, the lookup cannot time out.
+      await preview.page.clock.setFixedTime(Date.now());
+      await pressButton(preview, 'Add a place reminder');
+    },
   },
   {
     name: 'location-task-edit-existing',

@@ -1,5 +1,6 @@
 import { HOME_POINT } from '../../dev/sampleData/samplePlaces';
 import { HOUR_MS } from '../../src/domain/duration';
+import type { LocationTask } from '../../src/domain/locationTask';
 import {
   buildLinkedTask,
   buildLocationTasks,
@@ -15,14 +16,12 @@ import {
   pressButton,
   searchPlaces,
   toggleSwitch,
+  type OpenOptions,
 } from '../support/mapActions';
 import type { Preview } from '../support/Preview';
 import type { ScreenState } from '../support/screenStates';
 
-function createCardState(
-  name: string,
-  overrides: Parameters<typeof buildPostOffice>[0],
-): ScreenState {
+function createCardState(name: string, overrides: Partial<LocationTask>): ScreenState {
   return {
     name: `map-card-${name}`,
     arrange: preview =>
@@ -40,7 +39,7 @@ function createSearchState(name: string, text: string, isOnline = true): ScreenS
   };
 }
 
-async function openList(preview: Preview, options: Parameters<Preview['open']>[0]): Promise<void> {
+async function openList(preview: Preview, options: OpenOptions): Promise<void> {
   await openMap(preview, options);
   await pressButton(preview, 'Show list');
 }

@@ -1,10 +1,14 @@
 import { FRESH_INSTALL_CONDITIONS } from '../../test/fakes/FakePermissionService';
 import { expect } from '../support/fixtures';
-import { buildPostOffice, openMap, pressButton, toggleSwitch } from '../support/mapActions';
+import {
+  buildPostOffice,
+  openMap,
+  pressButton,
+  toggleSwitch,
+  type OpenOptions,
+} from '../support/mapActions';
 import type { Preview } from '../support/Preview';
 import type { ScreenState } from '../support/screenStates';
-
-type OpenOptions = Parameters<Preview['open']>[0];
 
 const BACKGROUND_STEP: OpenOptions = {
   conditions: { locationAccess: 'whileInUse', notificationsAllowed: false },

@@ -4,7 +4,7 @@ import { buildLocationTask } from '../../test/factories';
 import { expect } from './fixtures';
 import type { Preview } from './Preview';
 
-type OpenOptions = Parameters<Preview['open']>[0];
+export type OpenOptions = Parameters<Preview['open']>[0];
 
 /** The default location task, moved into the preview's street map. */
 export function buildPostOffice(overrides: Partial<LocationTask> = {}): LocationTask {
