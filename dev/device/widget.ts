@@ -28,7 +28,7 @@ export async function setTaskDoneFromWidget(taskId: string, done: boolean): Prom
   await refreshWidget();
   await backgroundTaskService.startTask('widget');
   // The panel shows a widget beside the open app. On a phone the user would have left and returned.
-  if (appLifecycle.isInForeground()) {
+  if (appLifecycle.isForeground) {
     await appLifecycle.enterForeground();
   }
 }

@@ -7,9 +7,14 @@ const CORRUPTION_MESSAGE = /malformed|not a database/i;
 
 export class NewerSchemaError extends Error {}
 
+/** The database opens, but it is the empty replacement of a corrupt one. */
+export class UnfinishedRecoveryError extends Error {}
+
 export function getDatabaseFailure(error: unknown): DatabaseFailure {
   if (error instanceof NewerSchemaError) {
     return 'newer-version';
   }
-  return CORRUPTION_MESSAGE.test(getErrorMessage(error)) ? 'corrupt' : 'unavailable';
+  const isCorrupt =
+    error instanceof UnfinishedRecoveryError || CORRUPTION_MESSAGE.test(getErrorMessage(error));
+  return isCorrupt ? 'corrupt' : 'unavailable';
 }

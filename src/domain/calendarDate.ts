@@ -3,6 +3,8 @@ import { DAY_MS } from './duration';
 // A calendar date is a `YYYY-MM-DD` string with no time zone. UTC serves only as a calendar
 // without daylight saving. dayjs is too slow for the generator on Hermes.
 
+const LEAP_YEAR = 2000;
+
 export interface CalendarDateParts {
   year: number;
   /** 1 to 12. */
@@ -43,4 +45,9 @@ export function getWeekday(date: string): number {
 
 export function getDaysInMonth(year: number, month: number): number {
   return new Date(Date.UTC(year, month, 0)).getUTCDate();
+}
+
+/** February has 29. */
+export function getMaxDayOfMonth(month: number): number {
+  return getDaysInMonth(LEAP_YEAR, month);
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { parseDestination } from '../domain/destination';
 import { destinationRequested, selectIsLoaded, selectNowMs } from '../redux/slices/appSlice';
-import { openApp } from '../redux/thunks/lifecycleThunks';
+import { openApp, resumeApp } from '../redux/thunks/lifecycleThunks';
 import { handleRefreshTimer } from '../redux/thunks/timeThunks';
 import { selectNextRefreshAt } from '../redux/timeSelectors';
 import { logRejection } from '../utils/errors';
@@ -15,7 +15,7 @@ export function useOpenApp(): void {
 
   useEffect(() => {
     dispatch(openApp());
-    return appLifecycle.onForeground(() => dispatch(openApp()));
+    return appLifecycle.onForeground(() => dispatch(resumeApp()));
   }, [appLifecycle, dispatch]);
 }
 
@@ -33,7 +33,7 @@ export function useIncomingLinks(): void {
     logRejection('getInitialUrl', linkService.getInitialUrl().then(openUrl));
     return linkService.onUrl(url => {
       // The iOS widget can write after the app is in the foreground, and then sends a link.
-      dispatch(openApp());
+      dispatch(resumeApp());
       openUrl(url);
     });
   }, [dispatch, linkService]);

@@ -42,7 +42,7 @@ export function selectMonitoredCount(state: RootState): number {
   return selectMonitoredLocationTasks(state).length;
 }
 
-const selectHasTimedReminder = createSelector(
+export const selectHasTimedReminder = createSelector(
   [selectOpenTasks, selectSchedules],
   (openTasks, schedules) =>
     openTasks.some(task => task.reminderTime !== null) ||

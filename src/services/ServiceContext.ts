@@ -6,13 +6,18 @@ import type { AppDependencies } from '../platform/AppDependencies';
 export interface ServiceContext extends Omit<AppDependencies, 'sqlDriver' | 'databaseFile'> {
   database: Database;
   /** Each keeps two runs of the same multi-step work from interleaving. */
-  mutexes: Record<'geofences' | 'notifications' | 'transitions', Mutex>;
+  mutexes: Record<'geofences' | 'notifications' | 'snapshots' | 'transitions', Mutex>;
 }
 
 export function createServiceContext(dependencies: AppDependencies): ServiceContext {
   return {
     ...dependencies,
     database: new Database(dependencies),
-    mutexes: { geofences: new Mutex(), notifications: new Mutex(), transitions: new Mutex() },
+    mutexes: {
+      geofences: new Mutex(),
+      notifications: new Mutex(),
+      snapshots: new Mutex(),
+      transitions: new Mutex(),
+    },
   };
 }

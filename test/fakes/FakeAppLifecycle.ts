@@ -7,10 +7,6 @@ export class FakeAppLifecycle implements AppLifecycle {
 
   onForeground = this.emitter.subscribe;
 
-  isInForeground(): boolean {
-    return this.isForeground;
-  }
-
   enterForeground(): Promise<void> {
     this.isForeground = true;
     return this.emitter.emit();

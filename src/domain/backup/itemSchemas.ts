@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { getDaysInMonth } from '../calendarDate';
+import { getMaxDayOfMonth } from '../calendarDate';
 import { MAX_RADIUS_M, MIN_RADIUS_M, TRANSITION_TYPES } from '../locationTask';
 import {
   FREQUENCIES,
@@ -27,7 +27,6 @@ import {
 
 /** Beyond it, a double is too coarse to hold a sort order between two neighbours. */
 const MAX_SORT_ORDER = 1_000_000_000;
-const LEAP_YEAR = 2000;
 
 export const taskSchema: z.ZodType<Task> = z
   .object({
@@ -116,7 +115,7 @@ export const scheduleSchema: z.ZodType<Schedule> = z
   })
   .refine(
     ({ frequency, month, dayOfMonth }) =>
-      frequency !== 'yearly' || month === null || dayOfMonth <= getDaysInMonth(LEAP_YEAR, month),
+      frequency !== 'yearly' || month === null || dayOfMonth <= getMaxDayOfMonth(month),
     { path: ['dayOfMonth'], message: 'must exist in its month' },
   );
 

@@ -1,4 +1,4 @@
-import { addDays, getDaysInMonth, getWeekday, parseCalendarDate } from '../calendarDate';
+import { addDays, getMaxDayOfMonth, getWeekday, parseCalendarDate } from '../calendarDate';
 import { MONTH_NAMES, WEEKDAY_NAMES } from '../dateFormat';
 import { listOccurrences } from '../recurrence';
 import { LAST_DAY_OF_MONTH, MAX_INTERVAL, type Frequency, type RecurrenceRule } from '../schedule';
@@ -13,8 +13,6 @@ import {
   ORDINAL,
   WEEKDAY,
 } from './patterns';
-
-const LEAP_YEAR = 2000;
 
 const EVERY = '(?:every|each)';
 const EVERY_NTH = `${EVERY}(?: other| ${COUNT})?`;
@@ -104,7 +102,7 @@ export function resolveRule(phrase: string, today: string): RecurrenceRule | nul
   const dayOfMonth = readDayOfMonth(phrase, today);
   const month = frequency === 'yearly' ? readMonth(phrase, today) : null;
 
-  const maxDay = month === null ? 31 : getDaysInMonth(LEAP_YEAR, month);
+  const maxDay = month === null ? 31 : getMaxDayOfMonth(month);
   if (interval > MAX_INTERVAL || dayOfMonth === 0 || dayOfMonth > maxDay) {
     return null;
   }

@@ -2,17 +2,6 @@ import { AppState } from 'react-native';
 import { deviceAppLifecycle } from './deviceAppLifecycle';
 
 test.each([
-  ['active', true],
-  ['inactive', false],
-  ['background', false],
-  [null, false],
-])('with the state %s, isInForeground is %s', (state, expected) => {
-  AppState.currentState = state;
-
-  expect(deviceAppLifecycle.isInForeground()).toBe(expected);
-});
-
-test.each([
   ['a launch that is still inactive', 1, ['inactive', 'active']],
   ['a return from the background', 1, ['active', 'background', 'active']],
   ['a repeated active state', 0, ['active', 'active']],

@@ -1,4 +1,4 @@
-import { buildLocationTask, buildSchedule, buildTasks } from '../../../test/factories';
+import { buildLocationTask, buildSchedule, buildTasks, NOW } from '../../../test/factories';
 import {
   allowLoggedErrors,
   createFakeDevice,
@@ -6,8 +6,12 @@ import {
   startProcess,
 } from '../../../test/fakeDevice';
 import { deliverTransition, respondToNotification } from '../../../test/storeActions';
+import { FakeWidget } from '../../../test/widget/FakeWidget';
+import { readWidgetSql } from '../../../test/widget/nativeWidgets';
+import { selectDatabaseFailure } from '../slices/appSlice';
 import { selectOpenTasks } from '../slices/tasksSlice';
-import { openApp } from './lifecycleThunks';
+import { openApp, resumeApp } from './lifecycleThunks';
+import { addTask } from './taskThunks';
 
 const SEED_DATA = {
   locationTasks: [buildLocationTask()],
@@ -90,4 +94,28 @@ test('does not refresh the widget from a widget task that changed nothing', asyn
   await app.backgroundTaskService.startTask('widget');
 
   expect(app.widgetBridge.refreshCount).toBe(0);
+});
+
+test('keeps reporting a corruption that only breaks writes after a return to the foreground', async () => {
+  allowLoggedErrors();
+  const app = await startApp();
+  app.sqlDriver.onStatement = statement => {
+    if (statement.startsWith('INSERT')) {
+      throw new Error('database disk image is malformed');
+    }
+  };
+  await expect(app.store.dispatch(addTask({ title: 'Buy milk' }))).rejects.toThrow('malformed');
+
+  await app.store.dispatch(resumeApp());
+
+  expect(selectDatabaseFailure(app.store.getState())).toBe('corrupt');
+});
+
+test('shows a widget tick while the app stays in the foreground', async () => {
+  const app = await startApp({ tasks: buildTasks(['Buy milk']) });
+  await new FakeWidget(readWidgetSql('Android'), app.sqlDriver).setTaskDone('Buy milk', true, NOW);
+
+  await app.backgroundTaskService.startTask('widget');
+
+  expect(selectOpenTasks(app.store.getState())).toEqual([]);
 });

@@ -8,12 +8,18 @@ import { applyNotificationAction } from '../../services/notificationActionServic
 import { hasExpiredRegistration } from '../../services/syncGeofences';
 import { logError, logRejection } from '../../utils/errors';
 import { selectMonitoredCount } from '../monitoringSelectors';
-import { databaseFailed, destinationRequested, selectIsLoaded } from '../slices/appSlice';
+import {
+  databaseFailed,
+  destinationRequested,
+  selectDatabaseFailure,
+  selectIsLoaded,
+} from '../slices/appSlice';
 import { connectivityChanged, regionalFormatRead } from '../slices/deviceSlice';
 import type { AppThunk } from '../store';
-import { maintainSnapshots } from './backupThunks';
+import { saveDailySnapshot } from './backupThunks';
 import { loadData } from './dataThunks';
 import { refreshConditions, retryRefusedMonitoring } from './monitoringThunks';
+import { finishInterruptedRecovery } from './recoveryThunks';
 import { checkPosition, commitChange, syncDevice } from './syncThunks';
 import { applyElapsedTime } from './timeThunks';
 import { handleQueuedTransitions } from './transitionThunks';
@@ -42,7 +48,7 @@ export function startBackgroundHandlers(): AppThunk {
   };
 }
 
-/** Runs when the screens mount, on Retry, and on each return to the foreground. Never rejects. */
+/** Runs when the screens mount, and on Retry. Never rejects. */
 export function openApp(): AppThunk {
   return async (dispatch, getState, context) => {
     const startMs = context.clock.getNowMs();
@@ -50,22 +56,28 @@ export function openApp(): AppThunk {
     dispatch(regionalFormatRead(context.deviceInfo.getRegionalFormat()));
     await dispatch(applyElapsedTime());
     try {
+      await dispatch(finishInterruptedRecovery());
       await dispatch(loadData());
     } catch (error) {
-      logError('loadData', error);
+      logError('openApp', error);
       dispatch(databaseFailed(getDatabaseFailure(error)));
       return;
     }
 
-    // iOS mounts the screens in a background launch too.
-    if (context.appLifecycle.isInForeground()) {
-      if (isFirstLoad) {
-        await logRejection('trackDuration', trackDuration(context, 'app_start', startMs));
-      }
-      await logRejection('runForegroundWork', dispatch(runForegroundWork()));
-      await dispatch(maintainSnapshots());
-    } else {
-      await dispatch(syncDevice('all'));
+    if (isFirstLoad) {
+      await logRejection('trackDuration', trackDuration(context, 'app_start', startMs));
+    }
+    await logRejection('runForegroundWork', dispatch(runForegroundWork()));
+    await dispatch(saveDailySnapshot());
+  };
+}
+
+/** Runs on each return to the foreground. */
+export function resumeApp(): AppThunk {
+  return async (dispatch, getState) => {
+    // A corrupt database may still be readable, and loading it would close the recovery screen.
+    if (selectDatabaseFailure(getState()) !== 'corrupt') {
+      await dispatch(openApp());
     }
   };
 }
@@ -83,10 +95,14 @@ function runForegroundWork(): AppThunk {
 }
 
 function runBackgroundTask(reason: BackgroundTaskReason): AppThunk {
-  return (dispatch, _getState, context) =>
+  return (dispatch, getState, context) =>
     context.backgroundTaskService.runWithoutSuspension(async () => {
       await logRejection('handleQueuedTransitions', dispatch(handleQueuedTransitions()));
       await dispatch(applyElapsedTime());
+      if (reason === 'widget' && selectIsLoaded(getState())) {
+        // In a floating window the app stays in the foreground while the widget is used.
+        await dispatch(loadData());
+      }
 
       const needsFullSync =
         reason === 'geofencesLost' ||
@@ -101,7 +117,7 @@ function runBackgroundTask(reason: BackgroundTaskReason): AppThunk {
         await dispatch(checkPosition(addedIds));
       }
       if (reason === 'fetch') {
-        await dispatch(maintainSnapshots());
+        await dispatch(saveDailySnapshot());
       }
     });
 }

@@ -4,12 +4,9 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useExclusiveAction, type ActionStatus } from '../../hooks/useExclusiveAction';
 import { selectSettings } from '../../redux/slices/settingsSlice';
-import {
-  pickBackupFile,
-  readLatestSnapshot,
-  recoverDatabase,
-} from '../../redux/thunks/backupThunks';
+import { pickBackupFile, readLatestSnapshot } from '../../redux/thunks/backupThunks';
 import { openApp } from '../../redux/thunks/lifecycleThunks';
+import { recoverDatabase } from '../../redux/thunks/recoveryThunks';
 import { logError } from '../../utils/errors';
 
 const NO_ITEMS = { tasks: [], locationTasks: [], schedules: [], occurrences: [] };

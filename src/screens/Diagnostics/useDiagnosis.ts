@@ -1,10 +1,8 @@
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useDependencies } from '../../hooks/useDependencies';
-import { selectMonitoringStatuses } from '../../redux/monitoringSelectors';
+import { selectHasTimedReminder, selectMonitoringStatuses } from '../../redux/monitoringSelectors';
 import { selectConditions } from '../../redux/slices/deviceSlice';
 import { selectRefusedMonitoring } from '../../redux/slices/locationTasksSlice';
-import { selectSchedules } from '../../redux/slices/schedulesSlice';
-import { selectOpenTasks } from '../../redux/slices/tasksSlice';
 import { diagnoseAlerts, type Diagnosis } from './diagnosis';
 
 /** Returns null until the device's conditions are first read. */
@@ -13,11 +11,7 @@ export function useDiagnosis(): Diagnosis | null {
   const conditions = useAppSelector(selectConditions);
   const statuses = [...useAppSelector(selectMonitoringStatuses).values()];
   const refusal = useAppSelector(selectRefusedMonitoring)?.refusal ?? null;
-  const hasTimedReminder = useAppSelector(
-    state =>
-      selectOpenTasks(state).some(task => task.reminderTime !== null) ||
-      selectSchedules(state).some(({ active, notify }) => active && notify),
-  );
+  const hasTimedReminder = useAppSelector(selectHasTimedReminder);
   return (
     conditions && diagnoseAlerts({ platform, conditions, statuses, refusal, hasTimedReminder })
   );

@@ -6,10 +6,11 @@ import { Separator } from '../../components/Card';
 import { InlineNote } from '../../components/InlineNote';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { WeekdayPicker } from '../../components/WeekdayPicker';
+import { getMaxDayOfMonth } from '../../domain/calendarDate';
 import type { Frequency } from '../../domain/schedule';
 import { SPACING } from '../../theme/tokens';
 import { DayGrid, MonthGrid } from './CalendarGrids';
-import { getMaxDayOfMonth, getYearlyDay, type RuleFieldProps } from './ruleForm';
+import { getYearlyDay, type RuleFieldProps } from './ruleForm';
 
 const FREQUENCY_LABELS: Record<Frequency, string> = {
   weekly: 'Weekly',

@@ -1,14 +1,12 @@
 import {
   addDays,
   formatCalendarDate,
-  getDaysInMonth,
+  getMaxDayOfMonth,
   getWeekday,
   parseCalendarDate,
 } from '../../domain/calendarDate';
 import { listOccurrences } from '../../domain/recurrence';
 import { LAST_DAY_OF_MONTH, type Frequency, type RecurrenceRule } from '../../domain/schedule';
-
-const LEAP_YEAR = 2000;
 
 /** A rule while it is edited. It has a value for every frequency, so switching loses nothing. */
 export interface RuleForm extends Omit<RecurrenceRule, 'month' | 'startDate'> {
@@ -54,11 +52,6 @@ export function getFirstOccurrence(rule: RecurrenceRule, fromDate = rule.startDa
 /** The first date on or after `fromDate` that is one of the days of `form`, whatever its interval. */
 export function findMatchingDate(form: RuleForm, fromDate: string): string {
   return getFirstOccurrence({ ...form, interval: 1, startDate: fromDate });
-}
-
-/** February has 29. */
-export function getMaxDayOfMonth(month: number): number {
-  return getDaysInMonth(LEAP_YEAR, month);
 }
 
 /** The day of a yearly rule, limited to those that its month can have. */

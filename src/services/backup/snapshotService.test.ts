@@ -5,7 +5,7 @@ import { parseBackup } from '../../domain/backup/parseBackup';
 import { parseSnapshotFileNames } from '../../domain/backup/snapshot';
 import { DAY_MS } from '../../domain/duration';
 import { selectDatabaseFailure } from '../../redux/slices/appSlice';
-import { maintainSnapshots } from '../../redux/thunks/backupThunks';
+import { saveDailySnapshot } from '../../redux/thunks/backupThunks';
 import { openApp } from '../../redux/thunks/lifecycleThunks';
 
 function startAppWithTask() {
@@ -85,7 +85,7 @@ test.each([
   const execute = jest.spyOn(app.sqlDriver, 'execute');
   const readTextFile = jest.spyOn(app.snapshotDirectory, 'readTextFile');
 
-  await app.store.dispatch(maintainSnapshots());
+  await app.store.dispatch(saveDailySnapshot());
 
   expect(execute).not.toHaveBeenCalled();
   expect(readTextFile).not.toHaveBeenCalled();
@@ -132,7 +132,7 @@ test('writes once when two runs overlap', async () => {
   await addTask(app);
   const writeTextFile = jest.spyOn(app.snapshotDirectory, 'writeTextFile');
 
-  await Promise.all([maintainSnapshots(), maintainSnapshots()].map(run => app.store.dispatch(run)));
+  await Promise.all([saveDailySnapshot(), saveDailySnapshot()].map(run => app.store.dispatch(run)));
 
   expect(writeTextFile).toHaveBeenCalledTimes(1);
 });
@@ -145,7 +145,7 @@ test('logs a failed write, and keeps the app and all 7 snapshots', async () => {
 
   await addTaskOnDays(app, [7]);
 
-  expect(logWarning).toHaveBeenCalledWith('maintainSnapshots failed: Disk full');
+  expect(logWarning).toHaveBeenCalledWith('saveDailySnapshot failed: Disk full');
   expect(selectDatabaseFailure(app.store.getState())).toBeNull();
   expect(listTaskCounts(app)).toEqual([7, 6, 5, 4, 3, 2, 1]);
 });

@@ -19,11 +19,9 @@ const UNCHANGED_MARKER_PREFIX = 'unchanged-';
  * Reads the data at most once a day. An empty database gets neither a snapshot nor a marker, so
  * it evicts nothing, and data entered later that day is still saved.
  */
-export async function saveSnapshotIfDue(
-  context: ServiceContext,
-  fileNames: string[],
-): Promise<void> {
+export async function saveSnapshotIfDue(context: ServiceContext): Promise<void> {
   const { snapshotDirectory, database, clock } = context;
+  const fileNames = await snapshotDirectory.listFileNames();
   const today = getLocalDate(clock.getNowMs());
   const markerFileName = UNCHANGED_MARKER_PREFIX + today;
   const snapshots = parseSnapshotFileNames(fileNames);
