@@ -10,7 +10,7 @@ import { FakePushService } from './device/FakePushService';
 import { fileDialogs, keyValueStorage, snapshotDirectory } from './device/files';
 import { appLifecycle, backgroundTaskService, linkService } from './device/lifecycle';
 import { geofenceService, locationProvider } from './device/location';
-import { notificationService } from './device/notifications';
+import { notifier } from './device/notifications';
 import { permissionService } from './device/permissions';
 import { placeLookup } from './device/placeLookup';
 import { refreshWidget } from './device/widget';
@@ -41,7 +41,7 @@ export const dependencies = {
   keyValueStorage,
   linkService,
   locationProvider,
-  notificationService,
+  notifier,
   permissionService,
   placeLookup,
   pushService: new FakePushService(),

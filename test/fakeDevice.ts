@@ -20,7 +20,7 @@ import { FakeHaptics } from './fakes/FakeHaptics';
 import { FakeKeyValueStorage } from './fakes/FakeKeyValueStorage';
 import { FakeLinkService } from './fakes/FakeLinkService';
 import { FakeLocationProvider } from './fakes/FakeLocationProvider';
-import { FakeNotificationService } from './fakes/FakeNotificationService';
+import { FakeNotifier } from './fakes/FakeNotifier';
 import { FakePermissionService } from './fakes/FakePermissionService';
 import { FakePlaceLookup } from './fakes/FakePlaceLookup';
 import { FakeSnapshotDirectory } from './fakes/FakeSnapshotDirectory';
@@ -74,7 +74,7 @@ export async function createFakeDevice({
     keyValueStorage: new FakeKeyValueStorage(),
     linkService: new FakeLinkService(),
     locationProvider: new FakeLocationProvider(clock),
-    notificationService: new FakeNotificationService(),
+    notifier: new FakeNotifier(),
     permissionService: new FakePermissionService(buildConditions(conditions)),
     placeLookup: new FakePlaceLookup(),
     pushService: new FakePushService(),
@@ -125,7 +125,7 @@ export async function startApp(options?: DeviceOptions): Promise<TestApp> {
 
 /** Sets the clock, and lets the system post the notifications that are due. */
 export async function setDeviceTime(device: FakeDevice, nowMs: number): Promise<void> {
-  device.notificationService.postDueNotifications(nowMs);
+  device.notifier.postDueNotifications(nowMs);
   device.clock.setNowMs(nowMs);
   await waitUntilIdle();
 }

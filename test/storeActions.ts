@@ -1,7 +1,7 @@
 import type { GeofenceTransition } from '../src/domain/geofenceTransition';
 import { getInstantMs } from '../src/domain/localTime';
 import type { LocationTask } from '../src/domain/locationTask';
-import type { NotificationResponse } from '../src/platform/notifications/NotificationService';
+import type { NotificationResponse } from '../src/platform/notifications/Notifier';
 import { openApp } from '../src/redux/thunks/lifecycleThunks';
 import { buildTransition, LOCATION_TASK_ID } from './factories';
 import { readStoredData, setDeviceTime, type FakeDevice, type TestApp } from './fakeDevice';
@@ -29,11 +29,11 @@ export async function openAppAt(app: TestApp, date: string, time = '10:00'): Pro
 
 /** Responds to the notification that was posted last. */
 export function respondToNotification(
-  { notificationService }: FakeDevice,
+  { notifier }: FakeDevice,
   actionId: NotificationResponse['actionId'],
 ): Promise<void> {
-  const { posted } = notificationService;
-  return notificationService.pressAction(posted[posted.length - 1], actionId);
+  const { posted } = notifier;
+  return notifier.pressAction(posted[posted.length - 1], actionId);
 }
 
 export async function readLocationTask(

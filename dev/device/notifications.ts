@@ -1,10 +1,7 @@
 import { canPostNotifications } from '../../src/domain/alertConditions';
 import type { LocalNotification } from '../../src/domain/notification';
 import type { SoundId } from '../../src/domain/settings';
-import type {
-  NotificationResponse,
-  NotificationService,
-} from '../../src/platform/notifications/NotificationService';
+import type { NotificationResponse, Notifier } from '../../src/platform/notifications/Notifier';
 import { logError } from '../../src/utils/errors';
 import { Emitter } from '../../test/fakes/Emitter';
 import { clock, clockEmitter } from './clock';
@@ -31,7 +28,7 @@ function playSound(soundId: SoundId): void {
   new Audio(`/res/raw/${soundId}.wav`).play().catch(error => logError('playSound', error));
 }
 
-export const notificationService: NotificationService = {
+export const notifier: Notifier = {
   async display(notification) {
     const { conditions } = useDeviceStore.getState();
     if (!canPostNotifications(conditions)) {
@@ -54,7 +51,7 @@ export async function pressNotification(
   { id, target }: LocalNotification,
   actionId: NotificationResponse['actionId'],
 ): Promise<void> {
-  await notificationService.cancelDisplayed(id);
+  await notifier.cancelDisplayed(id);
   await responseEmitter.emit({ actionId, notificationId: id, target });
   if (actionId === 'open') {
     await enterForeground();
@@ -64,8 +61,8 @@ export async function pressNotification(
 clockEmitter.subscribe(function postDueNotifications() {
   for (const notification of useDeviceStore.getState().scheduledNotifications) {
     if (notification.fireAt <= clock.getNowMs()) {
-      notificationService.cancelScheduled(notification.id);
-      notificationService.display(notification);
+      notifier.cancelScheduled(notification.id);
+      notifier.display(notification);
     }
   }
 });

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { listNotificationActions, type LocalNotification } from '../../src/domain/notification';
-import { notificationService, pressNotification } from '../device/notifications';
+import { notifier, pressNotification } from '../device/notifications';
 
 export function NotificationCard({ notification }: { notification: LocalNotification }): ReactNode {
   const { id, title, body, soundId, vibrationPattern, target } = notification;
@@ -18,7 +18,7 @@ export function NotificationCard({ notification }: { notification: LocalNotifica
       <button
         className="dismiss secondary-text"
         aria-label="Dismiss notification"
-        onClick={() => notificationService.cancelDisplayed(id)}
+        onClick={() => notifier.cancelDisplayed(id)}
       >
         <X size={18} />
       </button>

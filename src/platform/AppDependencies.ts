@@ -15,7 +15,7 @@ import type { KeyValueStorage } from './keyValueStorage/KeyValueStorage';
 import type { LinkService } from './links/LinkService';
 import type { LocationProvider } from './location/LocationProvider';
 import type { MapViewProps } from './map/MapViewProps';
-import type { NotificationService } from './notifications/NotificationService';
+import type { Notifier } from './notifications/Notifier';
 import type { PermissionService } from './permissions/PermissionService';
 import type { PlaceLookup } from './placeLookup/PlaceLookup';
 import type { PushService } from './push/PushService';
@@ -37,7 +37,7 @@ export interface AppDependencies {
   keyValueStorage: KeyValueStorage;
   linkService: LinkService;
   locationProvider: LocationProvider;
-  notificationService: NotificationService;
+  notifier: Notifier;
   permissionService: PermissionService;
   placeLookup: PlaceLookup;
   pushService: PushService;

@@ -17,7 +17,7 @@ import { deviceHaptics } from './haptics/deviceHaptics';
 import { LazyDateTimePicker, LazyMapView } from './lazyViews';
 import { createDeviceLinkService } from './links/deviceLinkService';
 import { createDeviceLocationProvider } from './location/deviceLocationProvider';
-import { createDeviceNotificationService } from './notifications/deviceNotificationService';
+import { createDeviceNotifier } from './notifications/deviceNotifier';
 import { androidLocationPermission } from './permissions/androidLocationPermission';
 import { createDevicePermissionService } from './permissions/devicePermissionService';
 import { iosLocationPermission } from './permissions/iosLocationPermission';
@@ -48,7 +48,7 @@ export function createDeviceDependencies(): AppDependencies {
     keyValueStorage: createAsyncStorage('preferences'),
     linkService: createDeviceLinkService(systemModule),
     locationProvider: createDeviceLocationProvider(locationPermission, deviceClock),
-    notificationService: createDeviceNotificationService(deviceClock),
+    notifier: createDeviceNotifier(deviceClock),
     permissionService: createDevicePermissionService(systemModule, locationPermission),
     placeLookup: createGazetteerPlaceLookup(
       createBundledSqlDriver(GAZETTEER_FILE_NAME, deviceClock),

@@ -6,7 +6,7 @@ export type Message = Pick<NotificationContent, 'id' | 'title' | 'body'>;
 
 /** Posts a notification that has no actions, with the user's sound and vibration pattern. */
 export async function postMessage(
-  { notificationService, database, clock }: ServiceContext,
+  { notifier, database, clock }: ServiceContext,
   message: Message,
 ): Promise<void> {
   const content: NotificationContent = {
@@ -14,5 +14,5 @@ export async function postMessage(
     target: { type: 'none' },
     fireAt: clock.getNowMs(),
   };
-  await notificationService.display(applyAlertStyle(content, await database.read(getSettings)));
+  await notifier.display(applyAlertStyle(content, await database.read(getSettings)));
 }

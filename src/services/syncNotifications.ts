@@ -38,24 +38,21 @@ async function postPendingAlerts(context: ServiceContext, alertStyle: AlertStyle
 
 /** The process may have died after posting the notification and before recording that it did. */
 async function displayOnce(
-  { notificationService }: ServiceContext,
+  { notifier }: ServiceContext,
   notification: LocalNotification,
 ): Promise<void> {
-  const displayed = await notificationService.listDisplayed();
+  const displayed = await notifier.listDisplayed();
   if (
     !displayed.some(({ id, fireAt }) => id === notification.id && fireAt === notification.fireAt)
   ) {
-    await notificationService.display(notification);
+    await notifier.display(notification);
   }
 }
 
-async function cancelClosedNotifications({
-  notificationService,
-  database,
-}: ServiceContext): Promise<void> {
-  for (const { id, target } of await notificationService.listDisplayed()) {
+async function cancelClosedNotifications({ notifier, database }: ServiceContext): Promise<void> {
+  for (const { id, target } of await notifier.listDisplayed()) {
     if (await database.read(sql => isTargetClosed(sql, target))) {
-      await notificationService.cancelDisplayed(id);
+      await notifier.cancelDisplayed(id);
     }
   }
 }
@@ -65,8 +62,8 @@ async function syncScheduledNotifications(
   alertStyle: AlertStyle,
   scope: SyncScope,
 ): Promise<void> {
-  const { notificationService, database, clock } = context;
-  const scheduled = await notificationService.listScheduled();
+  const { notifier, database, clock } = context;
+  const scheduled = await notifier.listScheduled();
   const contents = await database.read(sql => listUpcomingContent(sql, clock.getNowMs()));
   const upcoming = contents.map(content => applyAlertStyle(content, alertStyle));
 
@@ -77,10 +74,7 @@ async function syncScheduledNotifications(
   }
   for (const notification of upcoming) {
     if (scope === 'all' || !scheduled.some(other => isDeepEqual(other, notification))) {
-      await logRejection(
-        `Scheduling ${notification.id}`,
-        notificationService.schedule(notification),
-      );
+      await logRejection(`Scheduling ${notification.id}`, notifier.schedule(notification));
     }
   }
 }
@@ -91,7 +85,7 @@ async function retireScheduledNotification(
   notification: LocalNotification,
   scope: SyncScope,
 ): Promise<void> {
-  const { notificationService, database, clock } = context;
+  const { notifier, database, clock } = context;
   const dueAt = await database.read(sql => getDueAt(sql, notification.target));
   const isOverdue = dueAt !== null && dueAt <= clock.getNowMs();
 
@@ -103,5 +97,5 @@ async function retireScheduledNotification(
     // A restart, or a clock or time zone that jumped forward, skipped it.
     await displayOnce(context, notification);
   }
-  await notificationService.cancelScheduled(notification.id);
+  await notifier.cancelScheduled(notification.id);
 }

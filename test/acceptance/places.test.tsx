@@ -53,7 +53,7 @@ test('5. entering a monitored circle alerts with the chosen sound and vibration'
 
   await emitTransition(app, { type: 'enter' });
 
-  expect(app.notificationService.posted).toMatchObject([
+  expect(app.notifier.posted).toMatchObject([
     { title: 'Post Office', body: 'Collect parcel\nBring photo ID', ...settings },
   ]);
 });
@@ -66,7 +66,7 @@ test('5. leaving and entering again within 10 min gives no second alert', async 
   await advanceClock(app, 9 * MINUTE_MS);
   await emitTransition(app, { type: 'enter' });
 
-  expect(app.notificationService.posted).toHaveLength(1);
+  expect(app.notifier.posted).toHaveLength(1);
 });
 
 describe('6. turning monitoring on with background location denied', () => {
@@ -131,7 +131,7 @@ describe('11. after choosing Pulse and another sound', () => {
     await pressButton('Sound, Marimba');
     await pressControl('radio', 'Harp');
     await pressButton('Back');
-    app.notificationService.posted.length = 0;
+    app.notifier.posted.length = 0;
     return app;
   }
 
@@ -140,7 +140,7 @@ describe('11. after choosing Pulse and another sound', () => {
 
     await pressButton('Preview');
 
-    expect(app.notificationService.posted).toMatchObject([expectedStyle]);
+    expect(app.notifier.posted).toMatchObject([expectedStyle]);
   });
 
   test('the next entry alert uses both', async () => {
@@ -148,9 +148,7 @@ describe('11. after choosing Pulse and another sound', () => {
 
     await emitTransition(app, { type: 'enter' });
 
-    expect(app.notificationService.posted).toMatchObject([
-      { title: 'Post Office', ...expectedStyle },
-    ]);
+    expect(app.notifier.posted).toMatchObject([{ title: 'Post Office', ...expectedStyle }]);
   });
 });
 

@@ -5,7 +5,7 @@ import { deliverTransition } from '../storeActions';
 /** Every call with which handling a transition changes something outside the process. */
 const STEP_METHODS = [
   ['sqlDriver', 'execute'],
-  ['notificationService', 'display'],
+  ['notifier', 'display'],
   ['geofenceService', 'acknowledgeTransition'],
 ];
 
@@ -40,7 +40,7 @@ test('an entry alerts exactly once, at whichever step the process dies', async (
 
     expect({
       fatalStepIndex,
-      alertCount: app.notificationService.posted.length,
+      alertCount: app.notifier.posted.length,
       queue: app.geofenceService.queue,
     }).toEqual({ fatalStepIndex, alertCount: 1, queue: [] });
   }

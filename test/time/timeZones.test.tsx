@@ -32,7 +32,7 @@ test('a reminder follows the local clock after a flight', async () => {
   env.TZ = 'America/New_York';
   await app.backgroundTaskService.startTask('timeChange');
 
-  expect(await app.notificationService.listScheduled()).toMatchObject([
+  expect(await app.notifier.listScheduled()).toMatchObject([
     { fireAt: Date.parse('2027-01-12T14:00-05:00') },
   ]);
 });

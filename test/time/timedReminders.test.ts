@@ -12,9 +12,7 @@ const DENTIST = buildTask({ title: 'Dentist', dueDate: TODAY, reminderTime: '14:
 const SATURDAY_SCHEDULE = buildSchedule({ addTime: '08:00', notify: true });
 
 async function listScheduledTimes(app) {
-  return (await app.notificationService.listScheduled())
-    .map(({ fireAt }) => getLocalDateTime(fireAt))
-    .sort();
+  return (await app.notifier.listScheduled()).map(({ fireAt }) => getLocalDateTime(fireAt)).sort();
 }
 
 /** Lets the time pass with the process dead, then starts one with no screen. */
@@ -30,7 +28,7 @@ describe('the reminder of a task', () => {
 
     await openAppAt(app, TODAY, '14:05');
 
-    expect(app.notificationService.posted).toMatchObject([
+    expect(app.notifier.posted).toMatchObject([
       { title: 'Dentist', fireAt: getInstantMs(TODAY, '14:00') },
     ]);
   });
@@ -58,12 +56,12 @@ describe('the reminder of a task', () => {
 
     await app.store.dispatch(editSettings({ soundId: 'harp' }));
 
-    expect(await app.notificationService.listScheduled()).toMatchObject([{ soundId: 'harp' }]);
+    expect(await app.notifier.listScheduled()).toMatchObject([{ soundId: 'harp' }]);
   });
 
   test('is not scheduled again by an unrelated commit', async () => {
     const app = await startApp({ tasks: [DENTIST] });
-    const scheduleSpy = jest.spyOn(app.notificationService, 'schedule');
+    const scheduleSpy = jest.spyOn(app.notifier, 'schedule');
 
     await app.store.dispatch(addTask({ title: 'Buy milk' }));
 
@@ -97,7 +95,7 @@ describe('the reminder of a task', () => {
 
   test('comes back after a device restart', async () => {
     const app = await startProcess(await startApp({ tasks: [DENTIST] }));
-    app.notificationService.scheduled.clear();
+    app.notifier.scheduled.clear();
 
     await app.backgroundTaskService.startTask('geofencesLost');
 
@@ -119,7 +117,7 @@ describe('the reminder of a task', () => {
 
     await app.backgroundTaskService.startTask('timeChange');
 
-    expect(app.notificationService.posted).toHaveLength(1);
+    expect(app.notifier.posted).toHaveLength(1);
     expect(await listScheduledTimes(app)).toEqual([]);
   });
 });
@@ -156,7 +154,7 @@ describe('a schedule that notifies', () => {
 
     await openAppAt(app, '2027-01-09', '08:30');
 
-    expect(app.notificationService.posted).toMatchObject([{ title: 'Water the plants' }]);
+    expect(app.notifier.posted).toMatchObject([{ title: 'Water the plants' }]);
   });
 
   test('gives exactly one done task on Done', async () => {

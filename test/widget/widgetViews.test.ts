@@ -112,7 +112,7 @@ describe.each(WIDGET_PLATFORMS)('the %s widget', platform => {
     await widget.setTaskDone(LINKED_TASK_ID, true, NOW);
     await deliverTransition(app);
 
-    expect(app.notificationService.posted).toEqual([]);
+    expect(app.notifier.posted).toEqual([]);
   });
 
   test('resumes monitoring by reopening the linked task', async () => {
@@ -224,9 +224,7 @@ describe('only the iOS widget', () => {
     ]);
 
     expect(rows).toHaveLength(2);
-    expect(rows.map(row => row.notification_id)).toEqual([
-      ...app.notificationService.scheduled.keys(),
-    ]);
+    expect(rows.map(row => row.notification_id)).toEqual([...app.notifier.scheduled.keys()]);
   });
 
   test('knows that reopening a task needs the app once its region is unregistered', async () => {

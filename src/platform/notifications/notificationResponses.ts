@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { listNotificationActions } from '../../domain/notification';
 import { logError, logRejection } from '../../utils/errors';
 import { readLocalNotification } from './notifeePayload';
-import type { NotificationResponse } from './NotificationService';
+import type { NotificationResponse } from './Notifier';
 
 type Press = Pick<EventDetail, 'notification' | 'pressAction'>;
 

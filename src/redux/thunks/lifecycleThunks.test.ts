@@ -43,9 +43,7 @@ test('shows a push message as a local notification', async () => {
 
   await app.pushService.deliverMessage({ id: '1', title: 'Hello', body: 'A test message' });
 
-  expect(app.notificationService.posted).toMatchObject([
-    { title: 'Hello', body: 'A test message' },
-  ]);
+  expect(app.notifier.posted).toMatchObject([{ title: 'Hello', body: 'A test message' }]);
 });
 
 test('opens the list on a full disk', async () => {

@@ -1,7 +1,7 @@
 import { getDatabaseFailure } from '../../db/databaseFailure';
 import { countMonitoredLocationTasks } from '../../db/repositories/locationTaskRepository';
 import type { BackgroundTaskReason } from '../../platform/backgroundTasks/BackgroundTaskService';
-import type { NotificationResponse } from '../../platform/notifications/NotificationService';
+import type { NotificationResponse } from '../../platform/notifications/Notifier';
 import { trackDuration } from '../../services/analyticsService';
 import { postMessage } from '../../services/messageService';
 import { applyNotificationAction } from '../../services/notificationActionService';
@@ -32,7 +32,7 @@ export function startBackgroundHandlers(): AppThunk {
 
     context.backgroundTaskService.onTask(runTask);
     context.geofenceService.onTransition(() => runTask('transition'));
-    context.notificationService.onResponse(response =>
+    context.notifier.onResponse(response =>
       logRejection('handleNotificationResponse', dispatch(handleNotificationResponse(response))),
     );
     context.permissionService.onConditionsChange(() =>
@@ -127,7 +127,7 @@ function handleNotificationResponse({
   notificationId,
   target,
 }: NotificationResponse): AppThunk {
-  return async (dispatch, _getState, { notificationService }) => {
+  return async (dispatch, _getState, { notifier }) => {
     if (actionId === 'open') {
       dispatch(
         destinationRequested(
@@ -141,6 +141,6 @@ function handleNotificationResponse({
     await dispatch(
       commitChange((sql, nowMs) => applyNotificationAction(sql, actionId, target, nowMs)),
     );
-    await notificationService.cancelDisplayed(notificationId);
+    await notifier.cancelDisplayed(notificationId);
   };
 }

@@ -117,7 +117,7 @@ describe.each([
     await deliverTransition(app);
 
     expect(listRegionIds(app)).toEqual([LOCATION_TASK_ID]);
-    expect(app.notificationService.posted).toHaveLength(1);
+    expect(app.notifier.posted).toHaveLength(1);
   });
 });
 
@@ -154,7 +154,7 @@ describe('a position at app start', () => {
   test('counts as the entry that the system missed', async () => {
     const app = await startApp({ ...MONITORED, position: INSIDE_POSITION });
 
-    expect(app.notificationService.posted).toMatchObject([{ title: 'Post Office' }]);
+    expect(app.notifier.posted).toMatchObject([{ title: 'Post Office' }]);
   });
 
   test('counts as the exit that the system missed', async () => {

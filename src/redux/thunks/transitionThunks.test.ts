@@ -35,7 +35,7 @@ test('a transition for a deleted location task is acknowledged with no alert', a
 
   await deliverTransition(app);
 
-  expect(app.notificationService.posted).toEqual([]);
+  expect(app.notifier.posted).toEqual([]);
   expect(app.geofenceService.queue).toEqual([]);
 });
 
@@ -54,14 +54,14 @@ test('an alert that fails to post is posted by the next run', async () => {
   allowLoggedErrors();
   const app = await startApp(MONITORED);
   const displaySpy = jest
-    .spyOn(app.notificationService, 'display')
+    .spyOn(app.notifier, 'display')
     .mockRejectedValue(new Error('Binder died'));
   await deliverTransition(app);
   displaySpy.mockRestore();
 
   await startProcess(app);
 
-  expect(app.notificationService.posted).toHaveLength(1);
+  expect(app.notifier.posted).toHaveLength(1);
 });
 
 test('an alert is removed when its task is ticked in the app', async () => {
@@ -70,7 +70,7 @@ test('an alert is removed when its task is ticked in the app', async () => {
 
   await app.store.dispatch(setTaskDone(LINKED_TASK_ID, true));
 
-  expect(app.notificationService.displayed.size).toBe(0);
+  expect(app.notifier.displayed.size).toBe(0);
 });
 
 test('Done completes the linked task and stops monitoring, with no screen', async () => {
@@ -89,9 +89,7 @@ describe('with several tasks at one place', () => {
 
     await deliverTransition(app);
 
-    const actions = app.notificationService.posted.map(({ target }) =>
-      listNotificationActions(target),
-    );
+    const actions = app.notifier.posted.map(({ target }) => listNotificationActions(target));
     expect(actions).toMatchObject([[{ label: 'All done' }, { label: 'Snooze 1 h' }]]);
   });
 
@@ -120,10 +118,7 @@ describe('after Snooze', () => {
 
     await advanceDeviceTime(app, HOUR_MS);
 
-    expect(app.notificationService.posted).toMatchObject([
-      { fireAt: NOW },
-      { fireAt: NOW + HOUR_MS },
-    ]);
+    expect(app.notifier.posted).toMatchObject([{ fireAt: NOW }, { fireAt: NOW + HOUR_MS }]);
   });
 
   test.each([
@@ -137,7 +132,7 @@ describe('after Snooze', () => {
     await runAction(app);
     await advanceDeviceTime(app, HOUR_MS);
 
-    expect(app.notificationService.posted).toHaveLength(1);
+    expect(app.notifier.posted).toHaveLength(1);
   });
 });
 
@@ -148,7 +143,7 @@ test('Snooze schedules nothing if the user has already left', async () => {
 
   await respondToNotification(app, 'snooze');
 
-  expect(app.notificationService.scheduled.size).toBe(0);
+  expect(app.notifier.scheduled.size).toBe(0);
 });
 
 describe('a user who arrives before the alert window', () => {
@@ -161,7 +156,7 @@ describe('a user who arrives before the alert window', () => {
 
     await advanceDeviceTime(app, 10 * MINUTE_MS);
 
-    expect(app.notificationService.posted).toMatchObject([{ fireAt: NOW + 10 * MINUTE_MS }]);
+    expect(app.notifier.posted).toMatchObject([{ fireAt: NOW + 10 * MINUTE_MS }]);
   });
 
   test('is alerted at the new time if the window is edited', async () => {
@@ -170,9 +165,7 @@ describe('a user who arrives before the alert window', () => {
 
     await app.store.dispatch(editLocationTask(LOCATION_TASK_ID, { activeStartTime: '11:00' }));
 
-    expect(await app.notificationService.listScheduled()).toMatchObject([
-      { fireAt: NOW + HOUR_MS },
-    ]);
+    expect(await app.notifier.listScheduled()).toMatchObject([{ fireAt: NOW + HOUR_MS }]);
   });
 });
 

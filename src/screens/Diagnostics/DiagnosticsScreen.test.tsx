@@ -154,9 +154,7 @@ describe('test alert', () => {
 
     await pressButton('Send a test alert');
 
-    expect(app.notificationService.posted).toMatchObject([
-      { title: 'Test alert', soundId: 'bell' },
-    ]);
+    expect(app.notifier.posted).toMatchObject([{ title: 'Test alert', soundId: 'bell' }]);
   });
 
   test('is confirmed on the screen', async () => {
@@ -178,7 +176,7 @@ describe('test alert', () => {
   test('reports a notification that the system rejects', async () => {
     allowLoggedErrors();
     const app = await renderDiagnostics();
-    jest.spyOn(app.notificationService, 'display').mockRejectedValue(new Error('No channel'));
+    jest.spyOn(app.notifier, 'display').mockRejectedValue(new Error('No channel'));
 
     await pressButton('Send a test alert');
 

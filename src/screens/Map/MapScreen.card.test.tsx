@@ -113,7 +113,7 @@ describe('the switch', () => {
     expect(
       screen.getByText("You're here now. We'll alert you next time you arrive."),
     ).toBeOnTheScreen();
-    expect(app.notificationService.posted).toEqual([]);
+    expect(app.notifier.posted).toEqual([]);
   });
 
   test('stays off with a warning for the 21st place', async () => {
@@ -187,10 +187,10 @@ describe('a tap on the alert', () => {
   async function renderAlert() {
     const app = await renderApp({ locationTasks: [buildLocationTask()] });
     await emitTransition(app);
-    const [alert] = app.notificationService.posted;
+    const [alert] = app.notifier.posted;
     return {
       app,
-      tapAlert: () => performAction(() => app.notificationService.pressAction(alert, 'open')),
+      tapAlert: () => performAction(() => app.notifier.pressAction(alert, 'open')),
     };
   }
 

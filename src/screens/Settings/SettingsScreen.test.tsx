@@ -75,9 +75,7 @@ describe('vibration', () => {
     await pressControl('radio', 'Long');
     await pressButton('Preview');
 
-    expect(app.notificationService.posted).toMatchObject([
-      { soundId: 'harp', vibrationPattern: 'long' },
-    ]);
+    expect(app.notifier.posted).toMatchObject([{ soundId: 'harp', vibrationPattern: 'long' }]);
   });
 
   test('Preview plays once the notification prompt is granted', async () => {
@@ -86,7 +84,7 @@ describe('vibration', () => {
     await pressButton('Preview');
 
     expect(app.permissionService.requestedPermissions).toEqual(['notifications']);
-    expect(app.notificationService.posted).toHaveLength(1);
+    expect(app.notifier.posted).toHaveLength(1);
   });
 
   test('Preview explains a denial', async () => {

@@ -20,7 +20,7 @@ test('previews the chosen sound', async () => {
 
   await pressControl('radio', 'Beacon');
 
-  expect(app.notificationService.posted).toMatchObject([{ soundId: 'beacon' }]);
+  expect(app.notifier.posted).toMatchObject([{ soundId: 'beacon' }]);
 });
 
 test('previews the sound that is already selected', async () => {
@@ -28,7 +28,7 @@ test('previews the sound that is already selected', async () => {
 
   await pressControl('radio', 'Marimba');
 
-  expect(app.notificationService.posted).toMatchObject([{ soundId: 'marimba' }]);
+  expect(app.notifier.posted).toMatchObject([{ soundId: 'marimba' }]);
 });
 
 test('Settings shows the chosen sound', async () => {
@@ -72,5 +72,5 @@ test('previews nothing when the choice is not saved', async () => {
 
   await pressControl('radio', 'Bell');
 
-  expect(app.notificationService.posted).toEqual([]);
+  expect(app.notifier.posted).toEqual([]);
 });

@@ -20,9 +20,7 @@ function toggleReminder() {
 }
 
 function listScheduledTimes(app: TestApp) {
-  return [...app.notificationService.scheduled.values()].map(({ fireAt }) =>
-    getLocalDateTime(fireAt),
-  );
+  return [...app.notifier.scheduled.values()].map(({ fireAt }) => getLocalDateTime(fireAt));
 }
 
 describe('due date', () => {

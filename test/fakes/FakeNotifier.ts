@@ -1,11 +1,8 @@
 import type { LocalNotification } from '../../src/domain/notification';
-import type {
-  NotificationResponse,
-  NotificationService,
-} from '../../src/platform/notifications/NotificationService';
+import type { NotificationResponse, Notifier } from '../../src/platform/notifications/Notifier';
 import { Emitter } from './Emitter';
 
-export class FakeNotificationService implements NotificationService {
+export class FakeNotifier implements Notifier {
   readonly emitter = new Emitter<NotificationResponse>();
   readonly displayed = new Map<string, LocalNotification>();
   readonly scheduled = new Map<string, LocalNotification>();

@@ -10,10 +10,10 @@ import { listCategories } from './iosCategories';
 import { startForegroundVibration } from './iosVibration';
 import { buildPayload, readLocalNotification } from './notifeePayload';
 import { subscribeToResponses } from './notificationResponses';
-import type { NotificationService } from './NotificationService';
+import type { Notifier } from './Notifier';
 import { buildTrigger } from './notifeeTrigger';
 
-export function createDeviceNotificationService(clock: Clock): NotificationService {
+export function createDeviceNotifier(clock: Clock): Notifier {
   // Keeps one call from deleting the channel that another is about to post on.
   const mutex = new Mutex();
 

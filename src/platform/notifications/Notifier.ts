@@ -11,7 +11,7 @@ export interface NotificationResponse {
   target: NotificationTarget;
 }
 
-export interface NotificationService {
+export interface Notifier {
   /** Posts the notification now, at high priority, with its sound and vibration pattern. */
   display(notification: LocalNotification): Promise<void>;
   /** Has the system post the notification at `fireAt`, even if the app is closed. */

@@ -25,7 +25,7 @@ let notifeeModule, reactNative, service;
 function setUpService(platform) {
   notifeeModule = new FakeNotifeeModule();
   ({ reactNative } = startRuntime(platform, { NotifeeApiModule: notifeeModule }));
-  service = require('./deviceNotificationService').createDeviceNotificationService(deviceClock);
+  service = require('./deviceNotifier').createDeviceNotifier(deviceClock);
 }
 
 async function displayPayload(overrides = {}) {
