@@ -59,7 +59,9 @@ export function closeApp(app: TestApp): void {
 
 export function pressControl(role: string, name: Name): Promise<void> {
   const control = screen.getByRole(role, { name });
-  return performAction(() => fireEvent.press(control));
+  return performAction(() => {
+    fireEvent.press(control);
+  });
 }
 
 export function pressButton(name: Name): Promise<void> {

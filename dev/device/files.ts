@@ -1,12 +1,20 @@
 import { del, get, keys, set } from 'idb-keyval';
 import type { FileDialogs } from '../../src/platform/files/FileDialogs';
 import type { SnapshotDirectory } from '../../src/platform/files/SnapshotDirectory';
-import type { KeyValueStorage } from '../../src/platform/keyValueStorage/KeyValueStorage';
+import type {
+  KeyValueStorage,
+  StorageKey,
+} from '../../src/platform/keyValueStorage/KeyValueStorage';
 
 const SNAPSHOT_PREFIX = 'snapshots/';
 
+/** Without a position, Map opens on the one area that has street tiles. */
+const INITIAL_ITEMS: Partial<Record<StorageKey, string>> = {
+  lastMapRegion: JSON.stringify({ lat: 37.7675, lon: -122.4494, zoom: 16 }),
+};
+
 export const keyValueStorage: KeyValueStorage = {
-  getItem: async key => (await get<string>(key)) ?? null,
+  getItem: async key => (await get<string>(key)) ?? INITIAL_ITEMS[key] ?? null,
   setItem: set,
 };
 

@@ -37,3 +37,8 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/* React Native's default, which react-native-svg's web build does not apply. */
+#app svg {
+  flex-shrink: 0;
+}
