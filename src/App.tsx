@@ -1,7 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ErrorToastHost } from './components/ErrorToast';
 import { useIncomingLinks, useOpenApp, useRefreshTimer } from './hooks/useAppLifecycle';
@@ -52,16 +56,23 @@ function ThemedApp(): ReactNode {
 
   return (
     <ThemeProvider themeMode={themeMode} accent={accent}>
-      <ThemedStatusBar />
-      <RootScreen />
-      <ErrorToastHost />
+      <AppFrame>
+        <RootScreen />
+        <ErrorToastHost />
+      </AppFrame>
     </ThemeProvider>
   );
 }
 
-function ThemedStatusBar(): ReactNode {
+/** Screens draw under the top and bottom bars. In landscape, this keeps them clear of the sides. */
+function AppFrame({ children }: { children: ReactNode }): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const { left, right } = useSafeAreaInsets();
   return (
-    <StatusBar barStyle={useTheme().colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <View style={[styles.fill, { marginLeft: left, marginRight: right }]}>{children}</View>
+    </View>
   );
 }
 
@@ -73,3 +84,5 @@ function RootScreen(): ReactNode {
   }
   return isLoaded ? <RootNavigator /> : <LaunchScreen />;
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,8 +1,9 @@
+import { getLocationTaskNotificationId } from '../src/domain/notification';
 import type { Schedule, ScheduleWithNextDate } from '../src/domain/schedule';
 import type { Task } from '../src/domain/task';
-import { buildSchedule, buildTask } from './factories';
+import { buildSchedule, buildTask, LOCATION_TASK_ID } from './factories';
 import { readStoredData, type DeviceOptions, type TestApp } from './fakeDevice';
-import { openTab, pressButton, renderApp, typeText } from './renderApp';
+import { openTab, performAction, pressButton, renderApp, typeText } from './renderApp';
 
 export const US_REGION_OPTIONS: DeviceOptions = {
   deviceInfo: { getRegionalFormat: () => ({ uses24HourClock: false, firstWeekday: 0 }) },
@@ -51,4 +52,15 @@ export async function openNewScheduleEditor(
 
 export async function readEditedSchedule(app: TestApp): Promise<ScheduleWithNextDate | undefined> {
   return (await readStoredData(app)).schedules[0];
+}
+
+/** Presses an alert of the default location task, which leads to the Map tab. */
+export function pressLocationAlert(app: TestApp): Promise<void> {
+  return performAction(() =>
+    app.notifier.emitter.emit({
+      actionId: 'open',
+      notificationId: getLocationTaskNotificationId(LOCATION_TASK_ID),
+      target: { type: 'locationTask', locationTaskId: LOCATION_TASK_ID, taskIds: [] },
+    }),
+  );
 }

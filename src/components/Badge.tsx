@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
-import { RADII, SPACING } from '../theme/tokens';
+import { RADII, SPACING, TEXT_VARIANTS } from '../theme/tokens';
 import { TONES, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,10 +17,11 @@ export interface BadgeProps {
 
 export function Badge({ label, detail, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const { background, foreground } = TONES[tone];
+  const iconSize = TEXT_VARIANTS.badge.fontSize * useWindowDimensions().fontScale;
   return (
     <View style={[styles.badge, { backgroundColor: useTheme().colors[background] }]}>
       <View style={styles.iconAndLabel}>
-        {icon && <Icon icon={icon} color={foreground} size={12} strokeWidth={2.4} />}
+        {icon && <Icon icon={icon} color={foreground} size={iconSize} strokeWidth={2.4} />}
         <AppText variant="badge" color={foreground} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>

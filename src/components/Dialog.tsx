@@ -1,14 +1,15 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATIONS_MS, SPACING } from '../theme/tokens';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { useStyles } from './Dialog.styles';
 
 interface DialogProps {
   title: string;
-  /** Called for a press on the scrim, Android Back and VoiceOver's escape gesture. */
+  /** Called for a press on the scrim, Android Back, VoiceOver's escape and an incoming link. */
   onDismiss(): void;
   /** The buttons, with the main one last. */
   actions: ReactNode;
@@ -28,17 +29,9 @@ export function Dialog({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
 
-  useEffect(() => Keyboard.dismiss(), []);
-
   // No native animation: iOS cannot close a modal screen while a dialog above it is still closing.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <AppModal aria-label={title} onRequestClose={onDismiss}>
       <Animated.View
         entering={FadeIn.duration(DURATIONS_MS.fast)}
         style={[
@@ -66,6 +59,6 @@ export function Dialog({
           <View style={styles.actions}>{actions}</View>
         </View>
       </Animated.View>
-    </Modal>
+    </AppModal>
   );
 }

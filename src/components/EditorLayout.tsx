@@ -50,7 +50,7 @@ export function EditorLayout({
     <KeyboardAvoidingView
       behavior="padding"
       enabled={Platform.OS === 'android'}
-      style={styles.screen}
+      style={[styles.screen, exit.busyOperation !== null && styles.busy]}
     >
       <TitleBar
         isModal
@@ -68,8 +68,9 @@ export function EditorLayout({
           <Button
             label="Save"
             isDisabled={!canSave}
+            isBusy={exit.busyOperation === 'save'}
             maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
-            onPress={() => exit.submitOperation(onSave)}
+            onPress={() => exit.submitOperation('save', onSave)}
           />
         }
       />
@@ -86,10 +87,11 @@ export function EditorLayout({
             size="large"
             icon={Trash}
             label={deletion.label}
+            isBusy={exit.busyOperation === 'delete'}
             onPress={() =>
               deletion.confirmation
                 ? setIsConfirmingDeletion(true)
-                : exit.submitOperation(deletion.onDelete)
+                : exit.submitOperation('delete', deletion.onDelete)
             }
             style={styles.deleteButton}
           />
@@ -108,7 +110,7 @@ export function EditorLayout({
           cancelLabel="Keep it"
           onConfirm={() => {
             setIsConfirmingDeletion(false);
-            exit.submitOperation(deletion.onDelete);
+            exit.submitOperation('delete', deletion.onDelete);
           }}
           onCancel={() => setIsConfirmingDeletion(false)}
         />
@@ -116,7 +118,7 @@ export function EditorLayout({
       {exit.isConfirmingDiscard && (
         <ConfirmDialog
           title="Discard changes?"
-          message="What you changed here has not been saved."
+          message="What you changed here hasn’t been saved."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           onConfirm={exit.confirmDiscard}

@@ -29,7 +29,13 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', padding: SPACING.gutter },
   title: { marginTop: SPACING.lg, textAlign: 'center' },
-  message: { marginTop: SPACING.sm, fontSize: 15, textAlign: 'center' },
+  message: {
+    alignSelf: 'center',
+    maxWidth: 330,
+    marginTop: SPACING.sm,
+    fontSize: 15,
+    textAlign: 'center',
+  },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

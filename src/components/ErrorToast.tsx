@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { SPACING } from '../theme/tokens';
+import { DURATIONS_MS, SPACING } from '../theme/tokens';
 import { Banner, type BannerText } from './Banner';
 import { Card } from './Card';
 
@@ -27,9 +28,11 @@ export function showErrorToast({ title, message }: Required<BannerText>): void {
 /** Mount it once, after the navigator. */
 export function ErrorToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
+  const durationMs = useReducedMotion() ? 0 : DURATIONS_MS.normal;
   return (
     <Toast
       type="error"
+      animationConfig={{ type: 'timing', duration: durationMs }}
       config={TOAST_CONFIG}
       topOffset={top + SPACING.sm}
       visibilityTime={VISIBLE_MS}

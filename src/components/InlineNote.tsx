@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADII, SPACING } from '../theme/tokens';
 import { TONES, type Tone } from '../theme/tones';
@@ -15,13 +16,15 @@ interface InlineNoteProps {
   children?: ReactNode;
 }
 
-/** One tinted sentence inside a card. */
+/** One tinted sentence inside a card. An error or a warning is also announced. */
 export function InlineNote({ icon, text, tone = 'neutral', children }: InlineNoteProps): ReactNode {
   const { background, foreground } = TONES[tone];
+  useAnnouncement(tone === 'error' || tone === 'warning' ? text : null);
+
   return (
     <View style={[styles.note, { backgroundColor: useTheme().colors[background] }]}>
       <Icon icon={icon} color={foreground} size={17} />
-      <AppText aria-live="polite" variant="secondary" color={foreground} style={styles.text}>
+      <AppText variant="secondary" color={foreground} style={styles.text}>
         {text}
       </AppText>
       {children}

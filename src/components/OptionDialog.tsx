@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { normalizeSearchText } from '../domain/text';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -37,6 +38,9 @@ export function OptionDialog<Value extends string | null>({
   const [query, setQuery] = useState('');
   const searchText = normalizeSearchText(query.trim());
   const matches = options.filter(({ label }) => normalizeSearchText(label).includes(searchText));
+  const emptyMessage = matches.length === 0 ? `Nothing matches “${query.trim()}”.` : null;
+
+  useAnnouncement(emptyMessage);
 
   function selectOption(optionValue: Value): void {
     onClose();
@@ -81,9 +85,9 @@ export function OptionDialog<Value extends string | null>({
           </AppPressable>
         ))}
       </View>
-      {matches.length === 0 && (
-        <AppText aria-live="polite" color="textSecondary" style={styles.emptyMessage}>
-          Nothing matches “{query.trim()}”.
+      {emptyMessage !== null && (
+        <AppText color="textSecondary" style={styles.emptyMessage}>
+          {emptyMessage}
         </AppText>
       )}
     </Dialog>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../domain/numberFormat';
 import { getStoredLength, validateText, type TextRule } from '../domain/textLimits';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 
@@ -13,6 +14,7 @@ export function TextLimitNotice({ text, rule }: { text: string; rule: TextRule }
   const errorMessage = validateText(text, rule);
   const length = getStoredLength(text);
   const isNearLimit = length >= rule.maxLength * COUNTER_THRESHOLD;
+  useAnnouncement(errorMessage);
   if (errorMessage === null && !isNearLimit) {
     return null;
   }
@@ -20,7 +22,7 @@ export function TextLimitNotice({ text, rule }: { text: string; rule: TextRule }
   const color = errorMessage === null ? 'textSecondary' : 'onErrorContainer';
   return (
     <View style={styles.notice}>
-      <AppText aria-live="polite" variant="caption" color={color} style={styles.message}>
+      <AppText variant="caption" color={color} style={styles.message}>
         {errorMessage}
       </AppText>
       {isNearLimit && (

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CHROME_MAX_FONT_SCALE, SPACING } from '../theme/tokens';
+import { CHROME_MAX_FONT_SCALE, SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { AppText } from './AppText';
+
+/** Before this version, iOS shows the status bar on black while a sheet is open. */
+const IOS_LIGHT_BACKDROP_VERSION = 26;
+const TEXT_BUTTON_WIDTH = 68;
 
 interface TitleBarProps {
   title: string;
@@ -22,11 +26,16 @@ export function TitleBar({
 }: TitleBarProps): ReactNode {
   const { top } = useSafeAreaInsets();
   // iOS presents a modal screen as a sheet that starts below the status bar.
-  const topInset = isModal && Platform.OS === 'ios' ? SPACING.xs : top;
+  const isSheet = isModal && Platform.OS === 'ios';
+  const hasBlackBackdrop =
+    isSheet && parseInt(String(Platform.Version), 10) < IOS_LIGHT_BACKDROP_VERSION;
+  // The same on both sides, which centres the title.
+  const minWidth = trailing ? TEXT_BUTTON_WIDTH : TOUCH_TARGET;
 
   return (
-    <View style={[styles.bar, { marginTop: topInset }]}>
-      <View style={styles.leading}>{leading}</View>
+    <View style={[styles.bar, { marginTop: isSheet ? SPACING.xs : top }]}>
+      {hasBlackBackdrop && <StatusBar barStyle="light-content" />}
+      <View style={[styles.leading, { minWidth }]}>{leading}</View>
       <AppText
         role="heading"
         variant={isSubdued ? 'caption' : 'barTitle'}
@@ -36,7 +45,7 @@ export function TitleBar({
       >
         {title}
       </AppText>
-      <View style={styles.trailing}>{trailing}</View>
+      <View style={[styles.trailing, { minWidth }]}>{trailing}</View>
     </View>
   );
 }
@@ -48,7 +57,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingHorizontal: SPACING.gutter,
   },
-  leading: { minWidth: 68, alignItems: 'flex-start' },
-  trailing: { minWidth: 68, alignItems: 'flex-end' },
+  leading: { alignItems: 'flex-start' },
+  trailing: { alignItems: 'flex-end' },
   title: { flex: 1, textAlign: 'center' },
 });

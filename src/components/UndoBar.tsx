@@ -38,7 +38,7 @@ export function UndoBar(): ReactNode {
       return;
     }
     const remainingMs = offer.expiresAt - clock.getNowMs();
-    AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(`${message}. Undo is above the tab bar.`);
     remainingShare.set(1);
     remainingShare.set(withTiming(0, { duration: remainingMs, easing: Easing.linear }));
     return clock.startTimer(remainingMs, () => dispatch(undoClosed()));

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import type { Destination } from '../domain/destination';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { destinationOpened, selectPendingDestination } from '../redux/slices/appSlice';
@@ -24,6 +25,9 @@ import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
+
+/** Lets an open `AppModal` close first: iOS cannot present the discard question beside it. */
+const DESTINATION_DELAY_MS = 100;
 
 function getTabParams(destination: Destination): RootStackParams['Tabs'] {
   switch (destination.type) {
@@ -55,10 +59,15 @@ export function RootNavigator(): ReactNode {
   const destination = useAppSelector(selectPendingDestination);
 
   useEffect(() => {
-    if (isReady && destination) {
+    if (!isReady || !destination) {
+      return;
+    }
+    Keyboard.dismiss();
+    const timeoutId = setTimeout(() => {
       dispatch(destinationOpened());
       navigationRef.dispatch(StackActions.popTo('Tabs', getTabParams(destination)));
-    }
+    }, DESTINATION_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [destination, dispatch, isReady, navigationRef]);
 
   return (

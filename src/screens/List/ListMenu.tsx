@@ -1,8 +1,9 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppModal } from '../../components/AppModal';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -25,11 +26,6 @@ export function ListMenu({ doneCount }: { doneCount: number }): ReactNode {
   const [step, setStep] = useState<MenuStep>('closed');
   const canClear = doneCount > 0;
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setStep('menu');
-  }
-
   function closeMenu(): void {
     setStep('closed');
   }
@@ -41,11 +37,13 @@ export function ListMenu({ doneCount }: { doneCount: number }): ReactNode {
 
   return (
     <>
-      <IconButton variant="header" icon={Ellipsis} accessibilityLabel="Menu" onPress={openMenu} />
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
+      <IconButton
+        variant="header"
+        icon={Ellipsis}
+        accessibilityLabel="Menu"
+        onPress={() => setStep('menu')}
+      />
+      <AppModal
         aria-label="Menu"
         visible={step === 'menu'}
         onRequestClose={closeMenu}
@@ -71,7 +69,7 @@ export function ListMenu({ doneCount }: { doneCount: number }): ReactNode {
             </View>
           </AppPressable>
         </Card>
-      </Modal>
+      </AppModal>
       {step === 'confirmation' && (
         <ConfirmDialog
           title={`Clear ${formatCount(doneCount, 'done task')}?`}

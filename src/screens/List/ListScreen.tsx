@@ -1,8 +1,9 @@
+import { useScrollToTop } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type TextInput } from 'react-native';
-import { useAnimatedRef } from 'react-native-reanimated';
+import { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 import { TabHeader } from '../../components/TabHeader';
@@ -25,6 +26,7 @@ export function ListScreen({ navigation, route }: TabScreenProps<'List'>): React
   const openCount = useAppSelector(state => selectOpenTasks(state).length);
   const doneCount = useAppSelector(selectDoneCount);
   const listRef: ListRef = useAnimatedRef();
+  const isMotionReduced = useReducedMotion();
   const quickAddRef = useRef<TextInput>(null);
   // Null while search is closed.
   const [query, setQuery] = useState<string | null>(null);
@@ -32,6 +34,7 @@ export function ListScreen({ navigation, route }: TabScreenProps<'List'>): React
   const shouldFocusQuickAdd = route.params?.focusQuickAdd;
   const date = formatLongDate(today, today);
 
+  useScrollToTop(listRef);
   useAndroidBack(isSearching, () => setQuery(null));
 
   useEffect(() => {
@@ -61,7 +64,7 @@ export function ListScreen({ navigation, route }: TabScreenProps<'List'>): React
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <TabHeader
         title="Tasks"
-        subtitle={openCount > 0 ? `${date} · ${formatNumber(openCount)} open` : date}
+        subtitle={openCount > 0 ? `${date} · ${formatNumber(openCount)}\u00a0open` : date}
         actions={actions}
       >
         {isSearching && (
@@ -74,7 +77,10 @@ export function ListScreen({ navigation, route }: TabScreenProps<'List'>): React
         )}
         {/* Stays mounted during a search, so that it keeps its text. */}
         <View style={isSearching && styles.hidden}>
-          <QuickAdd inputRef={quickAddRef} onAdd={() => listRef.current?.scrollToTop()} />
+          <QuickAdd
+            inputRef={quickAddRef}
+            onAdd={() => listRef.current?.scrollToTop({ animated: !isMotionReduced })}
+          />
         </View>
       </TabHeader>
       <View style={styles.list}>

@@ -1,7 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,7 +16,7 @@ import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectToday } from '../../redux/slices/appSlice';
 import { selectSchedules } from '../../redux/slices/schedulesSlice';
-import { SPACING } from '../../theme/tokens';
+import { RADII, SPACING } from '../../theme/tokens';
 import { listScheduleItems, type ScheduleListItem } from './scheduleItems';
 import { summarizeSchedules } from './scheduleLabels';
 import { ScheduleRow } from './ScheduleRow';
@@ -35,6 +36,9 @@ export function ScheduleListScreen({ navigation }: TabScreenProps<'Schedule'>): 
   const today = useAppSelector(selectToday);
   const { clearance } = useTabBarLayout();
   const items = useMemo(() => listScheduleItems(schedules), [schedules]);
+  const listRef = useRef<FlashListRef<ScheduleListItem>>(null);
+
+  useScrollToTop(listRef);
 
   function openNewSchedule(): void {
     navigation.navigate('ScheduleEdit');
@@ -66,13 +70,15 @@ export function ScheduleListScreen({ navigation }: TabScreenProps<'Schedule'>): 
         </ScrollContent>
       ) : (
         <FlashList
+          ref={listRef}
           data={items}
           renderItem={renderItem}
           keyExtractor={item => item.key}
           getItemType={item => item.type}
           // It would scroll the list after a row that moves to the other group.
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: clearance + SPACING.sm }}
+          contentContainerStyle={[styles.content, { paddingBottom: clearance + SPACING.sm }]}
+          style={styles.list}
         />
       )}
     </View>
@@ -81,5 +87,8 @@ export function ScheduleListScreen({ navigation }: TabScreenProps<'Schedule'>): 
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // Rows scroll behind the header's round corners.
+  list: { marginTop: -RADII.header },
+  content: { paddingTop: RADII.header },
   heading: { padding: SPACING.gutter, paddingBottom: SPACING.sm },
 });

@@ -2,8 +2,8 @@ import isDeepEqual from 'fast-deep-equal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { Checkmark } from '../../../components/Checkmark';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { RowCheckmark } from '../row/RowCheckmark';
 import { selectTaskBadges } from '../row/taskBadges';
 import { useStyles } from '../row/TaskRow.styles';
 import { TaskSummary } from '../row/TaskSummary';
@@ -20,9 +20,7 @@ export function LiftedRow({ drag, listRef }: { drag: ActiveDrag; listRef: ListRe
   return (
     <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill}>
       <Animated.View style={[styles.liftedRow, motionStyle]}>
-        <View style={styles.checkbox}>
-          <Checkmark isChecked={false} />
-        </View>
+        <RowCheckmark isChecked={false} />
         <View style={styles.button}>
           <TaskSummary task={drag.task} badges={badges} isChecked={false} />
         </View>

@@ -11,6 +11,7 @@ import { Icon } from '../../../components/Icon';
 import { formatRelativeDate, formatTime } from '../../../domain/dateFormat';
 import type { QuickAddResult } from '../../../domain/quickAdd';
 import { describeRule } from '../../../domain/recurrenceSummary';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectToday } from '../../../redux/slices/appSlice';
 import { selectUses24HourClock } from '../../../redux/slices/deviceSlice';
@@ -39,14 +40,15 @@ export function QuickAddChip({ entry, onDismiss }: QuickAddChipProps): ReactNode
     { icon: Bell, label: reminderTime && formatTime(reminderTime, uses24HourClock) },
     { icon: MapPin, label: placeName },
   ].filter(part => part.label !== undefined);
+  const description = parts.map(part => part.label).join(', ');
+  useAnnouncement(description);
   if (parts.length === 0) {
     return null;
   }
 
   return (
     <AppPressable
-      accessibilityLabel={`${parts.map(part => part.label).join(', ')}. Keep as plain text`}
-      aria-live="polite"
+      accessibilityLabel={`${description}. Keep as plain text`}
       hitSlop={7}
       onPress={onDismiss}
       style={[styles.chip, { backgroundColor: colors[background] }]}

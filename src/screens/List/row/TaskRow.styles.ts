@@ -3,16 +3,8 @@ import { RADII, SPACING } from '../../../theme/tokens';
 
 const CHECKBOX_WIDTH = 54;
 const ROW_PADDING = 14;
-const SHADOW_EXTENT = 12;
 
 export const useStyles = defineStyles(({ colors, elevation }) => ({
-  // Each row casts its part of the card's shadow, clipped where it meets another row.
-  shadowClip: { paddingHorizontal: SPACING.gutter, overflow: 'hidden', pointerEvents: 'box-none' },
-  firstShadowClip: { marginTop: -SHADOW_EXTENT, paddingTop: SHADOW_EXTENT },
-  lastShadowClip: { marginBottom: -SHADOW_EXTENT, paddingBottom: SHADOW_EXTENT },
-  segment: { overflow: 'hidden', backgroundColor: colors.surface, ...elevation.card },
-  firstSegment: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  lastSegment: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   row: { flexDirection: 'row' },
   separator: {
     position: 'absolute',
@@ -22,7 +14,12 @@ export const useStyles = defineStyles(({ colors, elevation }) => ({
     height: 1,
     backgroundColor: colors.separator,
   },
-  checkbox: { width: CHECKBOX_WIDTH, paddingLeft: SPACING.gutter, paddingTop: ROW_PADDING - 1 },
+  checkmark: {
+    justifyContent: 'center',
+    width: CHECKBOX_WIDTH,
+    marginTop: ROW_PADDING,
+    paddingLeft: SPACING.gutter,
+  },
   button: { flex: 1 },
   summary: { paddingVertical: ROW_PADDING, paddingRight: SPACING.gutter, rowGap: 5 },
   inlineSummary: {

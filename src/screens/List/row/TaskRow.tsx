@@ -2,18 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import isDeepEqual from 'fast-deep-equal';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { GestureDetector, Touchable, useCompetingGestures } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
-import { Checkmark } from '../../../components/Checkmark';
+import { CardSegment } from '../../../components/CardSegment';
 import { Icon } from '../../../components/Icon';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useDragGesture } from '../drag/useDragGesture';
 import type { DragHandlers } from '../drag/useTaskDrag';
 import type { TaskItem } from '../listItems';
 import type { ToggleHandler } from '../useTaskToggles';
+import { RowCheckmark } from './RowCheckmark';
 import { describeBadges, selectTaskBadges } from './taskBadges';
 import { useStyles } from './TaskRow.styles';
 import { TaskSummary } from './TaskSummary';
@@ -45,18 +46,15 @@ export const TaskRow = memo(function TaskRowContent({
     canMoveDown: canMove && !isLast,
   });
 
+  function openEditor(): void {
+    Keyboard.dismiss();
+    navigation.navigate('TaskEdit', { task });
+  }
+
   return (
-    <View
-      style={[
-        styles.shadowClip,
-        isFirst && styles.firstShadowClip,
-        isLast && styles.lastShadowClip,
-      ]}
-    >
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <GestureDetector gesture={gesture}>
-        <View
-          style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}
-        >
+        <View collapsable={false}>
           <Animated.View style={[styles.row, swipe.style]}>
             {!isFirst && <View style={styles.separator} />}
             <AppPressable
@@ -64,10 +62,9 @@ export const TaskRow = memo(function TaskRowContent({
               accessibilityLabel={task.title}
               aria-checked={isChecked}
               onPress={() => onToggle(task, !isChecked)}
-              style={styles.checkbox}
             >
               {/* The key keeps a recycled row from animating to the state of its new task. */}
-              <Checkmark key={task.id} isChecked={isChecked} />
+              <RowCheckmark key={task.id} isChecked={isChecked} />
             </AppPressable>
             <Touchable
               accessible
@@ -76,7 +73,7 @@ export const TaskRow = memo(function TaskRowContent({
                 .filter(Boolean)
                 .join(', ')}
               activeOpacity={0.6}
-              onPress={() => navigation.navigate('TaskEdit', { task })}
+              onPress={openEditor}
               style={styles.button}
               {...actionProps}
             >
@@ -93,6 +90,6 @@ export const TaskRow = memo(function TaskRowContent({
           </Animated.View>
         </View>
       </GestureDetector>
-    </View>
+    </CardSegment>
   );
 });

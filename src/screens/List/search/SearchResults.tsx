@@ -8,25 +8,28 @@ import { EmptyState } from '../../../components/EmptyState';
 import { IconIllustration } from '../../../components/Illustration';
 import { formatCount } from '../../../domain/numberFormat';
 import { SEARCH_RESULT_LIMIT } from '../../../domain/task';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { SPACING } from '../../../theme/tokens';
 import { buildListItems, type ListItem } from '../listItems';
 import { TaskList } from '../TaskList';
 import { useTaskToggles } from '../useTaskToggles';
 import { useTaskSearch } from './useTaskSearch';
 
+const EMPTY_TITLES = { loading: null, loaded: 'No matching tasks', failed: 'Search didn’t work' };
+
 const EMPTY_STATES = {
   loading: null,
   loaded: (
     <EmptyState
       illustration={<IconIllustration icon={SearchX} tone="primary" />}
-      title="No matching tasks"
+      title={EMPTY_TITLES.loaded}
       message="Search looks in titles, notes and place names. Try another word."
     />
   ),
   failed: (
     <EmptyState
       illustration={<IconIllustration icon={TriangleAlert} tone="error" />}
-      title="Search didn’t work"
+      title={EMPTY_TITLES.failed}
       message="Your tasks are safe. Change the search to try again."
     />
   ),
@@ -50,8 +53,10 @@ export function SearchResults({ query }: { query: string }): ReactNode {
     () => buildListItems({ openTasks, doneTasks, toggles, doneCount: doneTasks.length }),
     [doneTasks, openTasks, toggles],
   );
+  const summary = describeResults(openTasks.length, doneTasks.length);
 
-  useEffect(() => listRef.current?.scrollToTop(), [query]);
+  useAnnouncement(items.length > 0 ? summary : EMPTY_TITLES[search.status]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
   return (
     <TaskList
@@ -59,13 +64,8 @@ export function SearchResults({ query }: { query: string }): ReactNode {
       items={items}
       header={
         items.length > 0 && (
-          <AppText
-            aria-live="polite"
-            variant="caption"
-            color="textSecondary"
-            style={styles.summary}
-          >
-            {describeResults(openTasks.length, doneTasks.length)}
+          <AppText variant="caption" color="textSecondary" style={styles.summary}>
+            {summary}
           </AppText>
         )
       }
