@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { LazyMapView } from '../lazyViews';
 
@@ -32,7 +33,9 @@ const PIN = {
 function buildMap(props, themeMode = 'light') {
   return (
     <ThemeProvider themeMode={themeMode} accent="blue">
-      <LazyMapView initialRegion={{ lat: 0, lon: 0, zoom: 10 }} pins={[PIN]} {...props} />
+      <SafeAreaInsetsContext value={{ top: 47, bottom: 34 }}>
+        <LazyMapView initialRegion={{ lat: 0, lon: 0, zoom: 10 }} pins={[PIN]} {...props} />
+      </SafeAreaInsetsContext>
     </ThemeProvider>
   );
 }
@@ -50,7 +53,7 @@ test('reports the viewport as a centre and a zoom', () => {
   const map = renderMap({ onRegionChange });
   map.props.onMapReady();
 
-  map.props.onRegionChangeComplete(DELTA_REGION);
+  map.props.onRegionChangeComplete(DELTA_REGION, {});
 
   expect(onRegionChange).toHaveBeenCalledWith(ZOOM_REGION);
 });
@@ -58,7 +61,7 @@ test('reports the viewport as a centre and a zoom', () => {
 test('ignores the viewport of a map that is not ready', () => {
   const onRegionChange = jest.fn();
 
-  renderMap({ onRegionChange }).props.onRegionChangeComplete(DELTA_REGION);
+  renderMap({ onRegionChange }).props.onRegionChangeComplete(DELTA_REGION, {});
 
   expect(onRegionChange).not.toHaveBeenCalled();
 });
@@ -73,10 +76,56 @@ test('holds a move until the map is ready', () => {
   expect(map.instance.animateToRegion.mock.calls).toMatchObject([[DELTA_REGION, 0]]);
 });
 
+describe('when the camera stops short of a requested region', () => {
+  const INTERIM_REGION = { ...DELTA_REGION, latitude: 20 };
+
+  function startMove(platform) {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const ref = createRef();
+    const map = renderMap({ ref });
+    map.props.onMapReady();
+    ref.current.moveToRegion(ZOOM_REGION);
+    map.instance.animateToRegion.mockClear();
+    return map;
+  }
+
+  test('repeats the move once on Android', () => {
+    const map = startMove('android');
+
+    map.props.onRegionChangeComplete(INTERIM_REGION, { isGesture: false });
+    map.props.onRegionChangeComplete(DELTA_REGION, { isGesture: false });
+
+    expect(map.instance.animateToRegion.mock.calls).toMatchObject([[DELTA_REGION, 250]]);
+  });
+
+  test.each([
+    ['android', true],
+    // Apple Maps reports a gesture as `isGesture: false`.
+    ['ios', false],
+  ])('stays where a gesture left it on %s', (platform, isGesture) => {
+    const map = startMove(platform);
+
+    map.props.onRegionChangeComplete(INTERIM_REGION, { isGesture });
+
+    expect(map.instance.animateToRegion).not.toHaveBeenCalled();
+  });
+});
+
+test.each([
+  ['ios', { top: 70, bottom: 266 }],
+  ['android', { top: 117, bottom: 300 }],
+])('counts the safe area once in the padding on %s', (platform, expectedPadding) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  const map = renderMap({ padding: { top: 117, bottom: 300 } });
+
+  expect(map.props.mapPadding).toMatchObject(expectedPadding);
+});
+
 test('keeps the viewport when a theme change creates a new map', () => {
   const map = renderMap();
   map.props.onMapReady();
-  map.props.onRegionChangeComplete(DELTA_REGION);
+  map.props.onRegionChangeComplete(DELTA_REGION, {});
 
   screen.rerender(buildMap({}, 'dark'));
 

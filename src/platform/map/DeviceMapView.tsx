@@ -1,12 +1,15 @@
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import MapView, { type Region } from 'react-native-maps';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { type Details, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DURATIONS_MS } from '../../theme/tokens';
 import { DeviceMapPin } from './DeviceMapPin';
 import type { MapViewProps } from './MapViewProps';
 import { convertToDeltaRegion, convertToZoomRegion } from './regionConversion';
+
+const NO_PADDING = { top: 0, bottom: 0 };
 
 export function DeviceMapView({
   ref,
@@ -14,7 +17,7 @@ export function DeviceMapView({
   initialRegion,
   pins,
   showsUserLocation,
-  padding = { top: 0, bottom: 0 },
+  padding = NO_PADDING,
   onRegionChange,
   onPress,
   onLongPress,
@@ -27,6 +30,11 @@ export function DeviceMapView({
   const mapRef = useRef<MapView>(null);
   const readyMapRef = useRef<MapView>(null);
   const regionRef = useRef(initialRegion);
+  const isMovePendingRef = useRef(false);
+  const safeAreaInsets = useSafeAreaInsets();
+  const moveDurationMs = isMotionReduced ? 0 : DURATIONS_MS.slow;
+  // On iOS `mapPadding` sets the layout margins, to which UIKit adds the safe area.
+  const systemPadding = Platform.OS === 'ios' ? safeAreaInsets : NO_PADDING;
 
   // A native map ignores camera commands, and reports its default region, until it is ready.
   const isMapReady = (): boolean => readyMapRef.current === mapRef.current;
@@ -39,7 +47,8 @@ export function DeviceMapView({
     moveToRegion(region) {
       regionRef.current = region;
       if (isMapReady()) {
-        moveCamera(isMotionReduced ? 0 : DURATIONS_MS.slow);
+        isMovePendingRef.current = true;
+        moveCamera(moveDurationMs);
       }
     },
   }));
@@ -49,7 +58,16 @@ export function DeviceMapView({
     moveCamera(0);
   }
 
-  function handleRegionChange(deltaRegion: Region): void {
+  function handleRegionChange(deltaRegion: Region, { isGesture }: Details): void {
+    // On Android a change of `mapPadding` stops an animation, even one requested later in the same
+    // frame. So each move is repeated once, which changes nothing if it had finished.
+    const shouldRepeatMove = Platform.OS === 'android' && isMovePendingRef.current && !isGesture;
+    isMovePendingRef.current = false;
+    if (shouldRepeatMove) {
+      moveCamera(moveDurationMs);
+      return;
+    }
+
     const region = convertToZoomRegion(deltaRegion, widthDp);
     if (region && isMapReady()) {
       regionRef.current = region;
@@ -71,7 +89,12 @@ export function DeviceMapView({
           accessibilityLabel={accessibilityLabel}
           userInterfaceStyle={colorScheme}
           initialRegion={convertToDeltaRegion(regionRef.current, widthDp)}
-          mapPadding={{ ...padding, left: 0, right: 0 }}
+          mapPadding={{
+            top: Math.max(padding.top - systemPadding.top, 0),
+            bottom: Math.max(padding.bottom - systemPadding.bottom, 0),
+            left: 0,
+            right: 0,
+          }}
           showsUserLocation={showsUserLocation}
           showsMyLocationButton={false}
           toolbarEnabled={false}
