@@ -1,5 +1,6 @@
 import { get as readFile, set as writeFile } from 'idb-keyval';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { SCHEMA_VERSION } from '../../src/db/migrations/migrations';
 import type { DatabaseFile, SqlDriver, SqlValue } from '../../src/platform/sql/SqlDriver';
 import { createFakeSqlDriver } from '../../test/fakes/FakeSqlDriver';
 import { useDeviceStore, waitUntilCleared } from './deviceStore';
@@ -40,6 +41,13 @@ export const databaseFile: DatabaseFile = {
 
 export async function corruptDatabase(): Promise<void> {
   await writeFile(FILE_NAME, new Uint8Array(4096).fill(0xff));
+  restartApp();
+}
+
+/** Leaves the file as a newer version of the app would. */
+export async function raiseDatabaseVersion(): Promise<void> {
+  await connection.execute(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
+  await saveDatabase();
   restartApp();
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { buildConditions } from '../../test/factories';
-import { corruptDatabase } from '../device/database';
+import { corruptDatabase, raiseDatabaseVersion } from '../device/database';
 import { FAULT_LABELS, type Fault } from '../device/deviceState';
 import { useDeviceStore } from '../device/deviceStore';
 import { setConditions } from '../device/permissions';
@@ -40,7 +40,12 @@ export function Panel(): ReactNode {
             }
           />
         ))}
-        <ButtonRow actions={{ 'Corrupt the database': corruptDatabase }} />
+        <ButtonRow
+          actions={{
+            'Corrupt the database': corruptDatabase,
+            'Raise the database version': raiseDatabaseVersion,
+          }}
+        />
       </PanelSection>
     </>
   );

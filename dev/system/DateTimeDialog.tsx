@@ -1,45 +1,29 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../src/components/Button';
-import { Dialog } from '../../src/components/Dialog';
 import type { DateTimePickerProps } from '../../src/platform/dateTimePicker/DateTimePickerProps';
+import { PickerDialog } from '../../src/platform/dateTimePicker/PickerDialog';
 import { useTheme } from '../../src/theme/ThemeProvider';
 
 /** A browser otherwise accepts a year of six digits. */
 const MAXIMUM_DATE = '9999-12-31';
 
-export function DateTimeDialog({
-  mode,
-  title,
-  value,
-  minimumDate,
-  onConfirm,
-  onCancel,
-}: DateTimePickerProps): ReactNode {
+export function DateTimeDialog(props: DateTimePickerProps): ReactNode {
+  const { mode, value, minimumDate } = props;
   const { colorScheme, colors } = useTheme();
-  // Empty while the input is incomplete or out of range.
-  const [validValue, setValidValue] = useState(value);
+  const [selectedValue, setSelectedValue] = useState<string | null>(value);
 
   return (
-    <Dialog
-      title={title}
-      onDismiss={onCancel}
-      actions={
-        <>
-          <Button variant="text" label="Cancel" onPress={onCancel} />
-          <Button label="OK" isDisabled={validValue === ''} onPress={() => onConfirm(validValue)} />
-        </>
-      }
-    >
+    <PickerDialog {...props} selectedValue={selectedValue}>
       <input
         className="date-time-input"
         style={{ colorScheme, background: colors.surfaceVariant, color: colors.text }}
         aria-label={mode === 'date' ? 'Date' : 'Time'}
         type={mode}
+        required
         defaultValue={value}
         min={minimumDate}
         max={MAXIMUM_DATE}
-        onChange={({ target }) => setValidValue(target.validity.valid ? target.value : '')}
+        onChange={({ target }) => setSelectedValue(target.validity.valid ? target.value : null)}
       />
-    </Dialog>
+    </PickerDialog>
   );
 }

@@ -14,6 +14,13 @@ export const states: ScreenState[] = [
     name: 'database-error-unavailable',
     arrange: preview => preview.open({ faults: { writeFailure: true } }),
   },
+  {
+    name: 'database-error-newer-version',
+    async arrange(preview) {
+      await preview.open();
+      await preview.raiseDatabaseVersion();
+    },
+  },
   { name: 'database-error-corrupt', arrange: preview => openCorruptApp(preview, 'sample') },
   { name: 'database-error-no-snapshot', arrange: preview => openCorruptApp(preview) },
   {

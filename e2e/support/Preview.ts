@@ -80,7 +80,7 @@ export class Preview {
   /** Confirms the open date or time picker with `YYYY-MM-DD` or `HH:mm`. */
   async confirmPicker(value: string): Promise<void> {
     await this.phone.locator('.date-time-input').fill(value);
-    await this.phone.getByRole('button', { name: 'OK', exact: true }).click();
+    await this.phone.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
   }
 
   async arriveAt(placeName: string): Promise<void> {
@@ -163,6 +163,10 @@ export class Preview {
 
   corruptDatabase(): Promise<void> {
     return this.waitForStart(() => this.pressButton('Corrupt the database'));
+  }
+
+  raiseDatabaseVersion(): Promise<void> {
+    return this.waitForStart(() => this.pressButton('Raise the database version'));
   }
 
   private async waitForStart(loadPage: () => Promise<unknown>): Promise<void> {

@@ -1,5 +1,7 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+import { startApp } from '../../../test/fakeDevice';
 import { LazyDateTimePicker } from '../lazyViews';
 
 const props = {
@@ -14,9 +16,14 @@ function selectDate(date) {
   fireEvent(screen.UNSAFE_getByType(NativeDateTimePicker), 'valueChange', {}, date);
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.clearAllMocks();
-  render(<LazyDateTimePicker {...props} />);
+  const { store } = await startApp();
+  render(
+    <Provider store={store}>
+      <LazyDateTimePicker {...props} />
+    </Provider>,
+  );
 });
 
 test('confirms the selected date on Done', () => {

@@ -1,10 +1,9 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { DateTimePickerProps } from './DateTimePickerProps';
+import { PickerDialog } from './PickerDialog';
 import { formatPickerValue, getPickerDates } from './pickerValue';
 
 /** The inline calendar has a fixed width, which the dialog would clip in a narrower window. */
@@ -13,23 +12,14 @@ const MIN_CALENDAR_WINDOW_WIDTH = 360;
 const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
 
 export function IosDateTimePicker(props: DateTimePickerProps): ReactNode {
-  const { mode, title, onConfirm, onCancel } = props;
+  const { mode } = props;
   const { colors, colorScheme } = useTheme();
   const fitsCalendar = useWindowDimensions().width >= MIN_CALENDAR_WINDOW_WIDTH;
   const { value: initialDate, minimumDate } = getPickerDates(props);
   const [selectedDate, setSelectedDate] = useState(initialDate);
 
   return (
-    <Dialog
-      title={title}
-      onDismiss={onCancel}
-      actions={
-        <>
-          <Button variant="text" label="Cancel" onPress={onCancel} />
-          <Button label="Done" onPress={() => onConfirm(formatPickerValue(mode, selectedDate))} />
-        </>
-      }
-    >
+    <PickerDialog {...props} selectedValue={formatPickerValue(mode, selectedDate)}>
       <NativeDateTimePicker
         mode={mode}
         display={mode === 'date' && fitsCalendar ? 'inline' : 'spinner'}
@@ -40,6 +30,6 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactNode {
         onValueChange={(_event, date) => setSelectedDate(date)}
         style={styles.picker}
       />
-    </Dialog>
+    </PickerDialog>
   );
 }
