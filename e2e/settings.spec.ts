@@ -1,5 +1,5 @@
-import { pressSettingsButton } from './states/settings';
 import { expect, test } from './support/fixtures';
+import { pressSettingsButton } from './support/settingsActions';
 
 test('previews the chosen sound and vibration after a restart', async ({ preview, phone }) => {
   await preview.open();

@@ -10,7 +10,7 @@ import {
 } from '../../test/factories';
 import type { Preview } from '../support/Preview';
 import type { ScreenState } from '../support/screenStates';
-import { pressSettingsButton } from './settings';
+import { pressSettingsButton } from '../support/settingsActions';
 
 const OUTCOMES = [
   'notifications-off',

@@ -1,13 +1,6 @@
 import { expect } from '../support/fixtures';
-import type { Preview } from '../support/Preview';
 import type { ScreenState } from '../support/screenStates';
-
-/** Opens the Settings tab and presses the button or row whose name contains `name`. */
-export async function pressSettingsButton(preview: Preview, name: string): Promise<void> {
-  await preview.openTab('Settings');
-  await preview.phone.getByRole('button', { name }).click();
-  await preview.waitUntilIdle();
-}
+import { pressSettingsButton } from '../support/settingsActions';
 
 export const states: ScreenState[] = [
   {

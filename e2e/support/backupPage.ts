@@ -1,13 +1,12 @@
 import type { FileChooser } from '@playwright/test';
 import { serializeBackup, type Backup } from '../../src/domain/backup/backup';
 import type { Preview } from './Preview';
+import { pressSettingsButton } from './settingsActions';
 
 type ChosenFile = Parameters<FileChooser['setFiles']>[0];
 
 export async function openBackupPage(preview: Preview): Promise<void> {
-  await preview.openTab('Settings');
-  await preview.phone.getByRole('button', { name: 'Back up and restore' }).click();
-  await preview.waitUntilIdle();
+  await pressSettingsButton(preview, 'Back up and restore');
 }
 
 /** Presses the screen's button for a file, and answers the browser's dialog with `file`. */
