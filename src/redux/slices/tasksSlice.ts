@@ -23,6 +23,15 @@ function replaceTasks(tasks: Task[], removedIds: string[], addedTasks: Task[]): 
   return [...addedTasks, ...tasks.filter(task => !removedIdSet.has(task.id))];
 }
 
+/** The next page starts at `doneTasks.length`, so a task beyond the loaded ones must stay out. */
+function isInLoadedPages(
+  { doneTasks, doneCount, isDoneExpanded }: TasksState,
+  task: Task,
+): boolean {
+  const boundaryTask = doneTasks.length < doneCount ? doneTasks.at(-1) : undefined;
+  return isDoneExpanded && (!boundaryTask || compareDoneTasks(boundaryTask, task) >= 0);
+}
+
 // The reducers read through `current`, because iterating a draft creates a proxy per task.
 export const tasksSlice = createSlice({
   name: 'tasks',
@@ -51,9 +60,10 @@ export const tasksSlice = createSlice({
         if (taskIds.length === 0) {
           return;
         }
-        const { openTasks, doneTasks, isDoneExpanded } = current(state);
+        const previous = current(state);
+        const { openTasks, doneTasks } = previous;
         const changedOpenTasks = tasks.filter(task => !task.done);
-        const changedDoneTasks = isDoneExpanded ? tasks.filter(task => task.done) : [];
+        const changedDoneTasks = tasks.filter(task => task.done && isInLoadedPages(previous, task));
         state.openTasks = replaceTasks(openTasks, taskIds, changedOpenTasks).sort(compareOpenTasks);
         state.doneTasks = replaceTasks(doneTasks, taskIds, changedDoneTasks).sort(compareDoneTasks);
         state.doneCount = doneCount;

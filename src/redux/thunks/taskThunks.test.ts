@@ -167,6 +167,19 @@ describe('deleting', () => {
   });
 });
 
+test('an edit of a done task that is not loaded makes the next page skip no row', async () => {
+  const tasks = buildNames('Task', 60).map((id, index) =>
+    buildTask({ id, done: true, doneAt: 60 - index }),
+  );
+  const { store } = await startApp({ tasks });
+  await store.dispatch(loadDonePage());
+  await store.dispatch(editTask('Task 60', { title: 'Edited' }));
+
+  await store.dispatch(loadDonePage());
+
+  expect(selectDoneTasks(store.getState()).map(({ id }) => id)).toEqual(buildNames('Task', 60));
+});
+
 test('done tasks load 50 at a time', async () => {
   const { store } = await startApp({ tasks: buildTasks(buildNames('Done', 120), { done: true }) });
 
