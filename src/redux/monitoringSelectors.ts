@@ -42,6 +42,10 @@ export function selectMonitoredCount(state: RootState): number {
   return selectMonitoredLocationTasks(state).length;
 }
 
+export function selectHasOpenTask(state: RootState, locationTaskId: string): boolean {
+  return selectOpenTasks(state).some(task => task.locationTaskId === locationTaskId);
+}
+
 export const selectHasTimedReminder = createSelector(
   [selectOpenTasks, selectSchedules],
   (openTasks, schedules) =>

@@ -6,6 +6,7 @@ import { dataChanged, dataLoaded } from '../dataActions';
 export interface RefusedMonitoring {
   locationTaskId: string;
   refusal: MonitoringRefusal;
+  hadOpenTask: boolean;
 }
 
 interface MonitoringState {

@@ -4,16 +4,19 @@ import {
   INSIDE_POSITION,
   LINKED_TASK_ID,
   LOCATION_TASK_ID,
+  NOW,
   OUTSIDE_POSITION,
   POST_OFFICE_POINT,
 } from '../../../test/factories';
-import { startApp, startProcess, waitUntilIdle } from '../../../test/fakeDevice';
+import { readOpenTitles, startApp, startProcess, waitUntilIdle } from '../../../test/fakeDevice';
 import {
   advanceDeviceTime,
   deliverTransition,
   listRegionIds,
   readLocationTask,
 } from '../../../test/storeActions';
+import { FakeWidget } from '../../../test/widget/FakeWidget';
+import { readWidgetSql } from '../../../test/widget/nativeWidgets';
 import { HOUR_MS } from '../../domain/duration';
 import { createLocationTaskDraft } from '../../domain/locationTask';
 import { selectAlertFailure } from '../monitoringSelectors';
@@ -83,6 +86,16 @@ describe('after a permission refused the switch', () => {
     await changeConditions(app, { locationAccess: 'always' });
 
     expect(listRegionIds(app)).toEqual([LOCATION_TASK_ID]);
+  });
+
+  test('granting it does not reopen a task that the widget has completed', async () => {
+    const app = await startRefusedApp();
+    const widget = new FakeWidget(readWidgetSql('Android'), app.sqlDriver);
+    await widget.setTaskDone(LINKED_TASK_ID, true, NOW);
+
+    await changeConditions(app, { locationAccess: 'always' });
+
+    expect(await readOpenTitles(app)).toEqual([]);
   });
 
   test('granting it leaves monitoring off if the task is done by then', async () => {

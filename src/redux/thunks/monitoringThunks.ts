@@ -4,7 +4,7 @@ import { mergeChanges } from '../../services/appData';
 import { editLocationTask } from '../../services/locationTaskService';
 import { readConditions, startMonitoring } from '../../services/monitoringService';
 import { logRejection } from '../../utils/errors';
-import { selectMonitoringStatus } from '../monitoringSelectors';
+import { selectHasOpenTask, selectMonitoringStatus } from '../monitoringSelectors';
 import {
   monitoringRefused,
   refusalCleared,
@@ -50,7 +50,10 @@ export function commitWithMonitoring(
       await logRejection('stopMonitoring', dispatch(stopMonitoring));
     }
 
-    dispatch(refusal ? monitoringRefused({ locationTaskId, refusal }) : refusalCleared());
+    const hadOpenTask = selectHasOpenTask(getState(), locationTaskId);
+    dispatch(
+      refusal ? monitoringRefused({ locationTaskId, refusal, hadOpenTask }) : refusalCleared(),
+    );
     return selectRefusedMonitoring(getState());
   };
 }
@@ -59,7 +62,10 @@ export function commitWithMonitoring(
 export function retryRefusedMonitoring(): AppThunk {
   return async (dispatch, getState) => {
     const refused = selectRefusedMonitoring(getState());
-    if (
+    if (refused?.hadOpenTask && !selectHasOpenTask(getState(), refused.locationTaskId)) {
+      // A widget has completed the task since, and monitoring would reopen it.
+      dispatch(refusalCleared());
+    } else if (
       refused &&
       (isPermissionRefusal(refused.refusal) || refused.refusal === 'channel-blocked')
     ) {
