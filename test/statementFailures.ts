@@ -11,7 +11,7 @@ const USER_DATA_TABLES = [
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** The schema version and every row of user data, with random ids masked. */
-export async function dumpDatabase({ sqlDriver }: FakeDevice): Promise<string[]> {
+async function dumpDatabase({ sqlDriver }: FakeDevice): Promise<string[]> {
   const schemaRows = await sqlDriver.execute<{ name: string }>('SELECT name FROM sqlite_master');
   const rows: unknown[] = [...schemaRows, ...(await sqlDriver.execute('PRAGMA user_version'))];
   for (const { name } of schemaRows.filter(row => USER_DATA_TABLES.includes(row.name))) {

@@ -4,14 +4,6 @@ import type { AlertWindow } from './locationTask';
 
 const MIDNIGHT = '00:00';
 
-export function isAlwaysActive(alertWindow: AlertWindow): boolean {
-  return (
-    alertWindow.activeFromDate === null &&
-    alertWindow.activeStartTime === null &&
-    alertWindow.activeWeekdays.length === 7
-  );
-}
-
 /** Returns the first instant at or after `instantMs` that is inside the window. */
 export function getNextActiveMs(alertWindow: AlertWindow, instantMs: number): number {
   const { activeFromDate, activeWeekdays } = alertWindow;

@@ -5,7 +5,7 @@ import { getLinkPoint, isShortLink } from './coordinates/mapLink';
 import { isShortPlusCode, parsePlusCode } from './coordinates/plusCode';
 import type { GeoPoint } from './geo';
 
-export const MAX_COORDINATE_TEXT_LENGTH = 2000;
+const MAX_COORDINATE_TEXT_LENGTH = 2000;
 
 /** Zero-width and text direction characters, which come along with text copied from a web page. */
 const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;

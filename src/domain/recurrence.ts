@@ -1,8 +1,6 @@
 import { createOccurrenceSequence, type OccurrenceSequence } from './occurrenceSequence';
 import type { RecurrenceRule } from './schedule';
 
-export type { RecurrenceRule };
-
 function listDates(sequence: OccurrenceSequence, startIndex: number, endIndex: number): string[] {
   const dates: string[] = [];
   for (let index = startIndex; index < endIndex; index++) {

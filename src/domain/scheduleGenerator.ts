@@ -6,7 +6,7 @@ import type { PlannedOccurrence, Schedule } from './schedule';
 /** The number of missed occurrences that still become tasks. */
 export const MAX_CATCH_UP_COUNT = 3;
 /** Five weeks of a daily schedule, for widgets and notifications while no JavaScript runs. */
-export const UPCOMING_OCCURRENCE_COUNT = 35;
+const UPCOMING_OCCURRENCE_COUNT = 35;
 /** Time zones span 26 hours, so travel can move the local date back by at most this many days. */
 const MAX_CURSOR_LEAD_DAYS = 2;
 

@@ -56,6 +56,13 @@ describe.each(WIDGET_PLATFORMS)('the %s widget', platform => {
     expect(getTitles(content.openRows)).toEqual(titles.slice(0, 50));
   });
 
+  test('shows titles as typed', async () => {
+    const titles = ['🥛 100% <b>milk</b>', 'O\'Brien’s "list"', 'חלב וביצים'];
+    const { widget } = await startWithWidget({ tasks: buildTasks(titles) });
+
+    expect(getTitles((await widget.readContent(NOW)).openRows)).toEqual(titles);
+  });
+
   test.each([
     [false, []],
     [true, ['Later', 'Earlier']],
