@@ -135,7 +135,7 @@ function applyOutcome(
         deferredAlertAt: null,
       };
     case 'opposite-direction':
-      return { ...locationTask, deferredAlertAt: null };
+      return { ...locationTask, deferredAlertAt: null, scheduledAlertAt: null };
     case 'position-drift':
       return { ...locationTask, deferredAlertAt: snoozeEndMs };
     case 'snoozed':

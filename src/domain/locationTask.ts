@@ -51,6 +51,8 @@ export interface AlertState {
   driftExitAt: number | null;
   /** When to alert if the user stays: the end of a snooze or the start of the alert window. */
   deferredAlertAt: number | null;
+  /** The latest `deferredAlertAt` that the system has received, to post then or at once. */
+  scheduledAlertAt: number | null;
   /** Time of an alert that is committed but not posted yet. */
   pendingAlertAt: number | null;
 }
@@ -71,6 +73,7 @@ export const INITIAL_ALERT_STATE: AlertState = {
   visitAlerted: false,
   driftExitAt: null,
   deferredAlertAt: null,
+  scheduledAlertAt: null,
   pendingAlertAt: null,
 };
 

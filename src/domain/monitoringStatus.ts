@@ -9,7 +9,7 @@ import { MAX_MONITORED_COUNT, type CircularRegion, type LocationTask } from './l
 export interface GeofenceRegistration extends CircularRegion {
   locationTaskId: string;
   attemptedAt: number;
-  /** Null if the attempt succeeded. */
+  /** Null if the attempt succeeded and the region has not been removed since. */
   errorMessage: string | null;
 }
 

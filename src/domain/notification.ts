@@ -22,6 +22,8 @@ export interface LocalNotification extends AlertStyle {
   body: string;
   target: NotificationTarget;
   fireAt: number;
+  /** The `YYYY-MM-DD HH:mm` of a reminder that is not snoozed. Unlike `fireAt`, travel keeps it. */
+  localDateTime?: string;
 }
 
 /** The iOS widget cancels notifications by these ids; see the `widget_stale_notification` view. */

@@ -33,12 +33,14 @@ export function applyAlertStyle(
 }
 
 export function buildReminderContent(reminder: Reminder): NotificationContent {
+  const { taskId, title, note, dueDate, reminderTime, snoozedUntil } = reminder;
   return {
-    id: getTaskNotificationId(reminder.taskId),
-    title: reminder.title,
-    body: reminder.note || 'Reminder',
-    target: { type: 'task', taskId: reminder.taskId },
-    fireAt: reminder.snoozedUntil ?? getInstantMs(reminder.dueDate, reminder.reminderTime),
+    id: getTaskNotificationId(taskId),
+    title,
+    body: note || 'Reminder',
+    target: { type: 'task', taskId },
+    fireAt: snoozedUntil ?? getInstantMs(dueDate, reminderTime),
+    ...(snoozedUntil === null && { localDateTime: `${dueDate} ${reminderTime}` }),
   };
 }
 

@@ -7,6 +7,8 @@ export interface ServiceContext extends Omit<AppDependencies, 'sqlDriver' | 'dat
   database: Database;
   /** Each keeps two runs of the same multi-step work from interleaving. */
   mutexes: Record<'geofences' | 'notifications' | 'snapshots' | 'transitions', Mutex>;
+  /** What this process has posted, by notification id, including what the user has dismissed. */
+  postedFireAtById: Map<string, number>;
 }
 
 export function createServiceContext(dependencies: AppDependencies): ServiceContext {
@@ -19,5 +21,6 @@ export function createServiceContext(dependencies: AppDependencies): ServiceCont
       snapshots: new Mutex(),
       transitions: new Mutex(),
     },
+    postedFireAtById: new Map(),
   };
 }

@@ -1,4 +1,5 @@
 import { getSettings } from '../db/repositories/settingsRepository';
+import type { LocalNotification } from '../domain/notification';
 import { applyAlertStyle, type NotificationContent } from '../domain/notificationContent';
 import type { ServiceContext } from './ServiceContext';
 
@@ -15,4 +16,19 @@ export async function postMessage(
     fireAt: clock.getNowMs(),
   };
   await notifier.display(applyAlertStyle(content, await database.read(getSettings)));
+}
+
+/** The write that records a posted notification can fail, or the process can die before it. */
+export async function displayOnce(
+  { notifier, postedFireAtById }: ServiceContext,
+  notification: LocalNotification,
+): Promise<void> {
+  const { id, fireAt } = notification;
+  const isPosted =
+    postedFireAtById.get(id) === fireAt ||
+    (await notifier.listDisplayed()).some(other => other.id === id && other.fireAt === fireAt);
+  if (!isPosted) {
+    await notifier.display(notification);
+  }
+  postedFireAtById.set(id, fireAt);
 }

@@ -4,7 +4,7 @@ import {
 } from '../db/repositories/locationTaskRepository';
 import { getReminder, listUpcomingReminders } from '../db/repositories/reminderRepository';
 import { listOpenTasksAtLocation } from '../db/repositories/taskRepository';
-import type { NotificationTarget } from '../domain/notification';
+import type { LocationTask } from '../domain/locationTask';
 import {
   buildLocationAlertContent,
   buildReminderContent,
@@ -13,49 +13,72 @@ import {
 import type { SqlDriver } from '../platform/sql/SqlDriver';
 
 /** Below the limits of Android (50) and iOS (64). */
-export const MAX_SCHEDULED_COUNT = 40;
+const MAX_SCHEDULED_COUNT = 40;
 
-/** The nearest future notifications: timed reminders and deferred location alerts. */
+export async function readLocationAlertContent(
+  sql: SqlDriver,
+  locationTask: LocationTask,
+  fireAt: number,
+): Promise<NotificationContent> {
+  const openTasks = await listOpenTasksAtLocation(sql, locationTask.id);
+  return buildLocationAlertContent(locationTask, openTasks, fireAt);
+}
+
+/** The nearest future notifications. Of those for the same time, location alerts come first. */
 export async function listUpcomingContent(
   sql: SqlDriver,
   nowMs: number,
 ): Promise<NotificationContent[]> {
-  const contents = (await listUpcomingReminders(sql, nowMs, MAX_SCHEDULED_COUNT)).map(
-    buildReminderContent,
-  );
+  const alerts: NotificationContent[] = [];
   for (const locationTask of await listMonitoredLocationTasks(sql)) {
     if (locationTask.deferredAlertAt !== null) {
-      const openTasks = await listOpenTasksAtLocation(sql, locationTask.id);
-      contents.push(
-        buildLocationAlertContent(locationTask, openTasks, locationTask.deferredAlertAt),
-      );
+      alerts.push(await readLocationAlertContent(sql, locationTask, locationTask.deferredAlertAt));
     }
   }
-  return contents
+  const reminders = await listUpcomingReminders(sql, nowMs, MAX_SCHEDULED_COUNT);
+  return [...alerts, ...reminders.map(buildReminderContent)]
     .filter(({ fireAt }) => fireAt > nowMs)
     .sort((left, right) => left.fireAt - right.fireAt)
     .slice(0, MAX_SCHEDULED_COUNT);
 }
 
-/** When the database says that a scheduled notification for `target` is due, past or future. */
-export async function getDueAt(sql: SqlDriver, target: NotificationTarget): Promise<number | null> {
+/**
+ * When a scheduled notification is due in the current time zone, past or future. Null if its
+ * reminder or alert has been removed or given another time.
+ */
+export async function getDueAt(
+  sql: SqlDriver,
+  { target, fireAt, localDateTime }: NotificationContent,
+): Promise<number | null> {
   switch (target.type) {
     case 'task': {
       const reminder = await getReminder(sql, target.taskId);
-      return reminder ? buildReminderContent(reminder).fireAt : null;
+      const stored = reminder && buildReminderContent(reminder);
+      return stored && stored.localDateTime === localDateTime ? stored.fireAt : null;
     }
-    case 'locationTask':
-      return (await getLocationTask(sql, target.locationTaskId))?.deferredAlertAt ?? null;
+    case 'locationTask': {
+      const stored = await getLocationTask(sql, target.locationTaskId);
+      // A transition moves an elapsed `deferredAlertAt` to `lastAlertAt`, even if its alarm is late.
+      const alertAt = stored?.deferredAlertAt ?? (stored?.visitAlerted ? stored.lastAlertAt : null);
+      return alertAt === fireAt ? fireAt : null;
+    }
     case 'none':
       return null;
   }
 }
 
-/** True if a displayed notification for `target` has nothing left to remind of. */
-export async function isTargetClosed(sql: SqlDriver, target: NotificationTarget): Promise<boolean> {
+/** True if a displayed notification has nothing left to remind of. */
+export async function isObsolete(
+  sql: SqlDriver,
+  { target, fireAt }: NotificationContent,
+  nowMs: number,
+): Promise<boolean> {
   switch (target.type) {
-    case 'task':
-      return !(await getReminder(sql, target.taskId));
+    case 'task': {
+      // Snooze on the notification of a postponed reminder would replace its new time.
+      const reminder = await getReminder(sql, target.taskId);
+      return !reminder || buildReminderContent(reminder).fireAt > Math.max(fireAt, nowMs);
+    }
     case 'locationTask':
       return !(await getLocationTask(sql, target.locationTaskId))?.monitoring;
     case 'none':

@@ -1,8 +1,4 @@
-import {
-  getLocationTask,
-  listMonitoredLocationTasks,
-  updateLocationTask,
-} from '../db/repositories/locationTaskRepository';
+import { listMonitoredLocationTasks } from '../db/repositories/locationTaskRepository';
 import {
   deleteRegistration,
   listRegistrations,
@@ -12,10 +8,13 @@ import { canRegisterRegions, type AlertConditions } from '../domain/alertConditi
 import { DAY_MS, SECOND_MS } from '../domain/duration';
 import type { LocationTask } from '../domain/locationTask';
 import { isSameRegion, type GeofenceRegistration } from '../domain/monitoringStatus';
+import type { SqlDriver } from '../platform/sql/SqlDriver';
 import { getErrorMessage, logRejection } from '../utils/errors';
 import { applyTimeout } from '../utils/timeout';
+import type { DataChange } from './appData';
 import { readConditions } from './monitoringService';
 import type { ServiceContext } from './ServiceContext';
+import { invalidateInsideState } from './transitionService';
 
 /** Android can drop geofences without notice, such as when Play services' data is cleared. */
 const MAX_REGISTRATION_AGE_MS = DAY_MS;
@@ -46,9 +45,9 @@ export function syncGeofences(
       : [];
 
     // Removals come first, because iOS refuses a 21st region.
-    for (const { locationTaskId } of previousRegistrations) {
-      if (!registrable.some(({ id }) => id === locationTaskId)) {
-        await logRejection('unregisterRegion', unregisterRegion(context, locationTaskId));
+    for (const registration of previousRegistrations) {
+      if (!registrable.some(({ id }) => id === registration.locationTaskId)) {
+        await logRejection('unregisterRegion', unregisterRegion(context, registration));
       }
     }
 
@@ -63,6 +62,19 @@ export function syncGeofences(
     const added = unregistered.filter(locationTask => isRegistered(locationTask, registrations));
     return { conditions, registrations, addedIds: added.map(({ id }) => id) };
   });
+}
+
+/** Records that the system has dropped every region, so that any later sync registers them. */
+export async function invalidateRegistrations(sql: SqlDriver): Promise<DataChange> {
+  const registrations = await listRegistrations(sql);
+  for (const registration of registrations) {
+    await invalidateRegistration(sql, registration);
+  }
+  return { locationTaskIds: registrations.map(({ locationTaskId }) => locationTaskId) };
+}
+
+export function unregisterAllRegions({ geofenceService, clock }: ServiceContext): Promise<void> {
+  return applyTimeout(geofenceService.unregisterAll(), REQUEST_TIMEOUT_MS, clock);
 }
 
 export async function hasExpiredRegistration({
@@ -104,16 +116,21 @@ async function registerRegion(
 
 async function unregisterRegion(
   { geofenceService, database, clock, widgetBridge }: ServiceContext,
-  locationTaskId: string,
+  registration: GeofenceRegistration,
 ): Promise<void> {
+  const { locationTaskId } = registration;
+  // Written first, because the removal can take effect even if its result never arrives.
+  await database.write(sql => invalidateRegistration(sql, registration));
   await applyTimeout(geofenceService.unregister(locationTaskId), REQUEST_TIMEOUT_MS, clock);
-  await database.write(async sql => {
-    await deleteRegistration(sql, locationTaskId);
-    // No exit will be reported now, and a stale `inside` would make the next entry a duplicate.
-    if ((await getLocationTask(sql, locationTaskId))?.insideState === 'inside') {
-      await updateLocationTask(sql, locationTaskId, { insideState: 'unknown' });
-    }
-  });
-  // Unticking this place's task in the iOS widget must now open the app.
+  await database.write(sql => deleteRegistration(sql, locationTaskId));
+  // Reopening a task of this location task in the iOS widget must now open the app.
   widgetBridge.refresh();
+}
+
+async function invalidateRegistration(
+  sql: SqlDriver,
+  registration: GeofenceRegistration,
+): Promise<void> {
+  await saveRegistration(sql, { ...registration, errorMessage: 'The region was removed' });
+  await invalidateInsideState(sql, registration.locationTaskId);
 }

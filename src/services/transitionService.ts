@@ -11,7 +11,12 @@ import {
   type AlertConditions,
 } from '../domain/alertConditions';
 import type { PositionFix } from '../domain/geo';
-import { evaluateTransition, getInsideState } from '../domain/geofenceTransition';
+import {
+  evaluateTransition,
+  getInsideState,
+  STATE_AFTER_TRANSITION,
+} from '../domain/geofenceTransition';
+import type { LocationTask } from '../domain/locationTask';
 import { getRelatedInstant, type LoggedOutcome } from '../domain/transitionLog';
 import type { QueuedTransition } from '../platform/geofence/GeofenceService';
 import type { SqlDriver } from '../platform/sql/SqlDriver';
@@ -21,7 +26,7 @@ import type { DataChange } from './appData';
 export async function recordTransition(
   sql: SqlDriver,
   transition: QueuedTransition,
-  conditions: AlertConditions,
+  canNotify: boolean,
   nowMs: number,
 ): Promise<DataChange> {
   const { id, locationTaskId, type, occurredAt } = transition;
@@ -33,7 +38,7 @@ export async function recordTransition(
   const result = evaluateTransition(previous, transition);
   let locationTask = result.locationTask;
   let outcome: LoggedOutcome = result.outcome;
-  if (outcome === 'alerted' && !canPostNotifications(conditions)) {
+  if (outcome === 'alerted' && !canNotify) {
     outcome = 'notifications-off';
     locationTask = {
       ...locationTask,
@@ -57,7 +62,31 @@ export async function recordTransition(
   return { locationTaskIds: [locationTaskId] };
 }
 
-export interface PositionCheck {
+/** The monitored location tasks as `recordTransition` would leave them. Writes nothing. */
+export async function previewTransitions(
+  sql: SqlDriver,
+  transitions: QueuedTransition[],
+): Promise<LocationTask[]> {
+  const monitored = await listMonitoredLocationTasks(sql);
+  const locationTasksById = new Map(monitored.map(locationTask => [locationTask.id, locationTask]));
+  for (const transition of transitions) {
+    const previous = locationTasksById.get(transition.locationTaskId);
+    if (previous && !(await transitionLogRepository.hasLogEntry(sql, transition.id))) {
+      locationTasksById.set(previous.id, evaluateTransition(previous, transition).locationTask);
+    }
+  }
+  return [...locationTasksById.values()];
+}
+
+/** For a region that has missed transitions: a stale state would make the next alert a duplicate. */
+export async function invalidateInsideState(sql: SqlDriver, locationTaskId: string): Promise<void> {
+  const locationTask = await getLocationTask(sql, locationTaskId);
+  if (locationTask && locationTask.insideState === STATE_AFTER_TRANSITION[locationTask.alertOn]) {
+    await updateLocationTask(sql, locationTaskId, { insideState: 'unknown' });
+  }
+}
+
+interface PositionCheck {
   position: PositionFix;
   conditions: AlertConditions;
   /** The location tasks whose region has just been registered. */
@@ -74,7 +103,7 @@ export async function applyPosition(
   const locationTasks = canRegisterRegions(conditions) ? await listMonitoredLocationTasks(sql) : [];
 
   for (const locationTask of locationTasks) {
-    const { id, insideState, lastTransitionAt } = locationTask;
+    const { id, alertOn, insideState, lastTransitionAt } = locationTask;
     const measuredState = getInsideState(locationTask, position);
     const isOutdated =
       lastTransitionAt !== null &&
@@ -89,11 +118,18 @@ export async function applyPosition(
       await recordTransition(
         sql,
         { id: uuid.v4(), locationTaskId: id, type, occurredAt: nowMs, position },
-        conditions,
+        canPostNotifications(conditions),
         nowMs,
       );
-    } else if (measuredState === 'outside' || addedIds.includes(id)) {
-      // In an older region the user may have just arrived, and `inside` would silence that entry.
+    } else if (measuredState !== STATE_AFTER_TRANSITION[alertOn]) {
+      await updateLocationTask(sql, id, {
+        insideState: measuredState,
+        lastTransitionAt: position.measuredAt,
+        deferredAlertAt: null,
+        scheduledAlertAt: null,
+      });
+    } else if (addedIds.includes(id)) {
+      // In an older region the transition may be on its way, and would become a duplicate.
       await updateLocationTask(sql, id, {
         insideState: measuredState,
         lastTransitionAt: position.measuredAt,

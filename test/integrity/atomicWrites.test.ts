@@ -70,7 +70,7 @@ test.each([
   ['editing a schedule', editSchedule('schedule-1', { weekdays: [5] })],
   ['deleting a schedule', deleteSchedule('schedule-1')],
   ['generating tasks', writeData(sql => generateDueTasks(sql, NOW + 9 * DAY_MS))],
-  ['recording a transition', writeData(sql => recordTransition(sql, EXIT, buildConditions(), NOW))],
+  ['recording a transition', writeData(sql => recordTransition(sql, EXIT, true, NOW))],
   ['applying a position', writeData(sql => applyPosition(sql, POSITION_CHECK, NOW))],
   ['Done', writeData(sql => applyNotificationAction(sql, 'done', ALERT_TARGET, NOW))],
   ['Snooze', writeData(sql => applyNotificationAction(sql, 'snooze', ALERT_TARGET, NOW))],

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { runInThisContext } from 'node:vm';
 import { buildSchedule, buildTask } from '../factories';
-import { startApp } from '../fakeDevice';
+import { setDeviceTime, startApp } from '../fakeDevice';
 import { renderApp, setClock } from '../renderApp';
 
 // Jest gives tests a copy of `process`, and only the real one changes the time zone.
@@ -35,6 +35,49 @@ test('a reminder follows the local clock after a flight', async () => {
   expect(await app.notifier.listScheduled()).toMatchObject([
     { fireAt: Date.parse('2027-01-12T14:00-05:00') },
   ]);
+});
+
+test.each(['timeChange', 'fetch'])(
+  'the %s task posts a reminder whose time a flight east has skipped',
+  async reason => {
+    env.TZ = 'Europe/London';
+    const app = await startApp({
+      nowMs: Date.parse('2027-01-12T13:55Z'),
+      tasks: [buildTask({ dueDate: '2027-01-12', reminderTime: '14:50' })],
+    });
+
+    env.TZ = 'Europe/Paris';
+    await app.backgroundTaskService.startTask(reason);
+
+    expect(await app.notifier.listDisplayed()).toMatchObject([{ title: 'Buy milk' }]);
+  },
+);
+
+test('a reminder in the hour that daylight saving skips survives a run just after the change', async () => {
+  env.TZ = 'Europe/London';
+  const app = await startApp({
+    tasks: [buildTask({ dueDate: '2027-03-28', reminderTime: '01:30' })],
+  });
+  await setDeviceTime(app, Date.parse('2027-03-28T02:10+01:00'));
+
+  await app.backgroundTaskService.startTask('fetch');
+
+  expect(await app.notifier.listScheduled()).toMatchObject([
+    { fireAt: Date.parse('2027-03-28T02:30+01:00') },
+  ]);
+});
+
+test('a reminder in the hour that daylight saving repeats fires once', async () => {
+  env.TZ = 'Europe/London';
+  const app = await startApp({
+    tasks: [buildTask({ dueDate: '2027-10-31', reminderTime: '01:30' })],
+  });
+  await setDeviceTime(app, Date.parse('2027-10-31T01:10Z'));
+
+  await app.backgroundTaskService.startTask('fetch');
+  await setDeviceTime(app, Date.parse('2027-10-31T02:00Z'));
+
+  expect(app.notifier.posted).toHaveLength(1);
 });
 
 test('"Tomorrow" becomes "Today" at local midnight while the app is open', async () => {

@@ -93,6 +93,23 @@ describe('the reminder of a task', () => {
     expect(await listScheduledTimes(app)).toEqual([`${TODAY} 18:00`]);
   });
 
+  test('is removed from the display when it is moved to a later date', async () => {
+    const app = await startProcessAt(await startApp({ tasks: [DENTIST] }), TODAY, '14:10');
+
+    await app.store.dispatch(editTask(DENTIST.id, { dueDate: '2027-02-03' }));
+
+    expect(await app.notifier.listDisplayed()).toEqual([]);
+  });
+
+  test('is posted by background fetch if the system has dropped its alarm', async () => {
+    const app = await startApp({ tasks: [DENTIST] });
+    app.clock.setNowMs(getInstantMs(TODAY, '14:20'));
+
+    await app.backgroundTaskService.startTask('fetch');
+
+    expect(app.notifier.posted).toMatchObject([{ title: 'Dentist' }]);
+  });
+
   test('comes back after a device restart', async () => {
     const app = await startProcess(await startApp({ tasks: [DENTIST] }));
     app.notifier.scheduled.clear();

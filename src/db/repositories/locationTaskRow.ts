@@ -13,8 +13,8 @@ export const SELECT_LOCATION_TASK = `SELECT id, place_name AS placeName, details
   active_start_time AS activeStartTime, active_end_time AS activeEndTime,
   inside_state AS insideState, last_transition_at AS lastTransitionAt, last_alert_at AS lastAlertAt,
   snoozed_until AS snoozedUntil, visit_alerted AS visitAlerted, drift_exit_at AS driftExitAt,
-  deferred_alert_at AS deferredAlertAt, pending_alert_at AS pendingAlertAt,
-  created_at AS createdAt, updated_at AS updatedAt
+  deferred_alert_at AS deferredAlertAt, scheduled_alert_at AS scheduledAlertAt,
+  pending_alert_at AS pendingAlertAt, created_at AS createdAt, updated_at AS updatedAt
   FROM location_task`;
 
 export function toLocationTask(row: LocationTaskRow): LocationTask {
@@ -49,6 +49,7 @@ export function toLocationTaskColumns(locationTask: Partial<LocationTask>): Colu
     visit_alerted: locationTask.visitAlerted,
     drift_exit_at: locationTask.driftExitAt,
     deferred_alert_at: locationTask.deferredAlertAt,
+    scheduled_alert_at: locationTask.scheduledAlertAt,
     pending_alert_at: locationTask.pendingAlertAt,
     search_text: locationTask.placeName && normalizeSearchText(locationTask.placeName),
     created_at: locationTask.createdAt,

@@ -1,4 +1,4 @@
-import { getLocalDate, getLocalDateTime, getLocalTime } from '../../domain/localTime';
+import { getElapsedLocalDateTime } from '../../domain/localTime';
 import type { Reminder } from '../../domain/notificationContent';
 import type { SqlDriver } from '../../platform/sql/SqlDriver';
 
@@ -26,10 +26,11 @@ export async function listUpcomingReminders(
   nowMs: number,
   limit: number,
 ): Promise<Reminder[]> {
+  const elapsedDateTime = getElapsedLocalDateTime(nowMs);
   const taskReminders = await sql.execute<Reminder>(
     `${SELECT_TASK_REMINDER} AND reminder_snoozed_until IS NULL AND (due_date, reminder_time) > (?, ?)
     ORDER BY due_date, reminder_time LIMIT ?`,
-    [getLocalDate(nowMs), getLocalTime(nowMs), limit],
+    [...elapsedDateTime.split(' '), limit],
   );
   const snoozedReminders = await sql.execute<Reminder>(
     `${SELECT_TASK_REMINDER} AND reminder_snoozed_until > ? ORDER BY reminder_snoozed_until LIMIT ?`,
@@ -37,7 +38,7 @@ export async function listUpcomingReminders(
   );
   const occurrenceReminders = await sql.execute<Reminder>(
     `${SELECT_OCCURRENCE_REMINDER} AND visible_from > ? ORDER BY visible_from LIMIT ?`,
-    [getLocalDateTime(nowMs), limit],
+    [elapsedDateTime, limit],
   );
   return [...taskReminders, ...snoozedReminders, ...occurrenceReminders];
 }

@@ -1,26 +1,19 @@
 import { getDatabaseFailure } from '../../db/databaseFailure';
-import { countMonitoredLocationTasks } from '../../db/repositories/locationTaskRepository';
 import type { BackgroundTaskReason } from '../../platform/backgroundTasks/BackgroundTaskService';
-import type { NotificationResponse } from '../../platform/notifications/Notifier';
 import { trackDuration } from '../../services/analyticsService';
 import { postMessage } from '../../services/messageService';
-import { applyNotificationAction } from '../../services/notificationActionService';
-import { hasExpiredRegistration } from '../../services/syncGeofences';
+import { hasExpiredRegistration, invalidateRegistrations } from '../../services/syncGeofences';
 import { logError, logRejection } from '../../utils/errors';
 import { selectMonitoredCount } from '../monitoringSelectors';
-import {
-  databaseFailed,
-  destinationRequested,
-  selectDatabaseFailure,
-  selectIsLoaded,
-} from '../slices/appSlice';
+import { databaseFailed, selectDatabaseFailure, selectIsLoaded } from '../slices/appSlice';
 import { connectivityChanged, regionalFormatRead } from '../slices/deviceSlice';
 import type { AppThunk } from '../store';
 import { saveDailySnapshot } from './backupThunks';
-import { loadData } from './dataThunks';
+import { loadData, writeData } from './dataThunks';
 import { refreshConditions, retryRefusedMonitoring } from './monitoringThunks';
+import { handleNotificationResponse } from './notificationThunks';
 import { finishInterruptedRecovery } from './recoveryThunks';
-import { checkPosition, commitChange, syncDevice } from './syncThunks';
+import { checkPosition, syncDevice } from './syncThunks';
 import { applyElapsedTime } from './timeThunks';
 import { handleQueuedTransitions } from './transitionThunks';
 
@@ -103,44 +96,22 @@ function runBackgroundTask(reason: BackgroundTaskReason): AppThunk {
         // In a floating window the app stays in the foreground while the widget is used.
         await dispatch(loadData());
       }
+      if (reason === 'geofencesLost') {
+        await context.mutexes.geofences.runExclusive(() =>
+          logRejection('invalidateRegistrations', dispatch(writeData(invalidateRegistrations))),
+        );
+      }
 
       const needsFullSync =
         reason === 'geofencesLost' ||
         reason === 'timeChange' ||
         (reason === 'fetch' && (await hasExpiredRegistration(context)));
       const addedIds = await dispatch(syncDevice(needsFullSync ? 'all' : 'changed'));
-
-      const mayHaveMissedTransition =
-        reason === 'geofencesLost' &&
-        (await context.database.read(countMonitoredLocationTasks)) > 0;
-      if (mayHaveMissedTransition || addedIds.length > 0) {
+      if (addedIds.length > 0) {
         await dispatch(checkPosition(addedIds));
       }
       if (reason === 'fetch') {
         await dispatch(saveDailySnapshot());
       }
     });
-}
-
-function handleNotificationResponse({
-  actionId,
-  notificationId,
-  target,
-}: NotificationResponse): AppThunk {
-  return async (dispatch, _getState, { notifier }) => {
-    if (actionId === 'open') {
-      dispatch(
-        destinationRequested(
-          target.type === 'locationTask'
-            ? { type: 'locationTask', locationTaskId: target.locationTaskId }
-            : { type: 'list' },
-        ),
-      );
-      return;
-    }
-    await dispatch(
-      commitChange((sql, nowMs) => applyNotificationAction(sql, actionId, target, nowMs)),
-    );
-    await notifier.cancelDisplayed(notificationId);
-  };
 }

@@ -3,6 +3,7 @@ import { hasStoredItems } from '../../db/repositories/backupRepository';
 import { serializeBackup, type Backup } from '../../domain/backup/backup';
 import type { ProgressListener } from '../../services/backup/restoreService';
 import { readSnapshot } from '../../services/backup/snapshotService';
+import { unregisterAllRegions } from '../../services/syncGeofences';
 import { getErrorMessage, logError, logRejection } from '../../utils/errors';
 import { selectIsLoaded } from '../slices/appSlice';
 import { selectSettings } from '../slices/settingsSlice';
@@ -54,8 +55,8 @@ export function finishInterruptedRecovery(): AppThunk {
 
 /** The record of the registered regions went with the old database, so they are removed first. */
 function restoreIntoNewDatabase(backup: Backup, onProgress?: ProgressListener): AppThunk {
-  return async (dispatch, _getState, { geofenceService }) => {
-    await logRejection('unregisterAll', geofenceService.unregisterAll());
+  return async (dispatch, _getState, context) => {
+    await logRejection('unregisterAllRegions', unregisterAllRegions(context));
     await dispatch(restoreBackup(backup, onProgress));
   };
 }

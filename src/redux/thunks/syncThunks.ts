@@ -59,7 +59,9 @@ export function syncDevice(scope: SyncScope): AppThunk<string[]> {
 /** Requests one position and compares it with the monitored regions. Never rejects. */
 export function checkPosition(addedIds: string[] = []): AppThunk<PositionFix | null> {
   return async (dispatch, _getState, context) => {
-    const position = await context.locationProvider.getCurrentPosition();
+    const position = await context.locationProvider
+      .getCurrentPosition()
+      .catch(error => logError('getCurrentPosition', error));
     if (!position) {
       return null;
     }

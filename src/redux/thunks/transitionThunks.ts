@@ -1,9 +1,12 @@
 import { deleteLogEntries, listLogEntries } from '../../db/repositories/transitionLogRepository';
+import { canPostNotifications } from '../../domain/alertConditions';
 import type { TransitionLogEntry } from '../../domain/transitionLog';
 import { trackDuration } from '../../services/analyticsService';
+import { postUncommittedAlerts } from '../../services/locationAlertService';
 import { readConditions } from '../../services/monitoringService';
 import { syncNotifications } from '../../services/syncNotifications';
 import { recordTransition } from '../../services/transitionService';
+import { logError } from '../../utils/errors';
 import type { AppThunk } from '../store';
 import { writeData } from './dataThunks';
 
@@ -18,11 +21,20 @@ export function handleQueuedTransitions(): AppThunk {
         return;
       }
 
-      const conditions = await readConditions(context);
-      for (const transition of transitions) {
-        await dispatch(
-          writeData((sql, nowMs) => recordTransition(sql, transition, conditions, nowMs)),
-        );
+      // Without the conditions, the system decides whether the alert shows.
+      const conditions = await readConditions(context).catch(error =>
+        logError('readConditions', error),
+      );
+      const canNotify = !conditions || canPostNotifications(conditions);
+      try {
+        for (const transition of transitions) {
+          await dispatch(
+            writeData((sql, nowMs) => recordTransition(sql, transition, canNotify, nowMs)),
+          );
+        }
+      } catch (error) {
+        await postUncommittedAlerts(context, transitions);
+        throw error;
       }
       await syncNotifications(context, 'changed');
       await trackDuration(context, 'transition_handled', startMs);

@@ -24,6 +24,7 @@ export const TABLE_STATEMENTS = [
     visit_alerted INTEGER NOT NULL CHECK (visit_alerted IN (0, 1)),
     drift_exit_at INTEGER,
     deferred_alert_at INTEGER,
+    scheduled_alert_at INTEGER,
     pending_alert_at INTEGER,
     search_text TEXT NOT NULL,
     created_at INTEGER NOT NULL,

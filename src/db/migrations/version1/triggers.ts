@@ -44,7 +44,8 @@ export const TRIGGER_STATEMENTS = [
   BEGIN
     UPDATE location_task
     SET inside_state = 'unknown', last_transition_at = NULL, snoozed_until = NULL,
-      visit_alerted = 0, drift_exit_at = NULL, deferred_alert_at = NULL, pending_alert_at = NULL
+      visit_alerted = 0, drift_exit_at = NULL, deferred_alert_at = NULL, scheduled_alert_at = NULL,
+      pending_alert_at = NULL
     WHERE id = new.id;
   END`,
 
