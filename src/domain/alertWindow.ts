@@ -3,6 +3,8 @@ import { getInstantMs, getLocalDate } from './localTime';
 import type { AlertWindow } from './locationTask';
 
 const MIDNIGHT = '00:00';
+/** A user who chose a day but no hours does not expect to be woken as it starts. */
+const WHOLE_DAY_ALERT_TIME = '09:00';
 
 /** Returns the first instant at or after `instantMs` that is inside the window. */
 export function getNextActiveMs(alertWindow: AlertWindow, instantMs: number): number {
@@ -25,4 +27,13 @@ export function getNextActiveMs(alertWindow: AlertWindow, instantMs: number): nu
   throw new RangeError(
     `activeWeekdays must hold a value from 0 to 6, received [${activeWeekdays}]`,
   );
+}
+
+/** When to alert a user who is already there at `instantMs`, and stays. */
+export function getDeferredAlertMs(alertWindow: AlertWindow, instantMs: number): number {
+  const nextActiveMs = getNextActiveMs(alertWindow, instantMs);
+  const opensAtMidnight = nextActiveMs > instantMs && alertWindow.activeStartTime === null;
+  return opensAtMidnight
+    ? getInstantMs(getLocalDate(nextActiveMs), WHOLE_DAY_ALERT_TIME)
+    : nextActiveMs;
 }

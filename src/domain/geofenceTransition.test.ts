@@ -168,6 +168,15 @@ describe('with an alert window', () => {
     expect(locationTask.deferredAlertAt).toBe(getInstantMs('2027-01-14', '09:00'));
   });
 
+  test('defers to 09:00, not midnight, when the window has no hours', () => {
+    const { locationTask } = evaluateTransition(
+      buildLocationTask({ activeFromDate: '2027-01-09' }),
+      buildTransition(),
+    );
+
+    expect(locationTask.deferredAlertAt).toBe(getInstantMs('2027-01-09', '09:00'));
+  });
+
   test('starts the cooldown from a deferred alert', () => {
     const { outcome } = evaluateSequence(
       buildLocationTask({ insideState: 'inside', deferredAlertAt: NOW }),

@@ -1,4 +1,4 @@
-import { getNextActiveMs } from './alertWindow';
+import { getDeferredAlertMs, getNextActiveMs } from './alertWindow';
 import { HOUR_MS, MINUTE_MS } from './duration';
 import { getDistanceM, type Position } from './geo';
 import type { CircularRegion, InsideState, LocationTask, TransitionType } from './locationTask';
@@ -144,7 +144,7 @@ function applyOutcome(
     case 'outside-window': {
       // Being outside is the normal state, so only an early arrival waits for the window.
       const deferredAlertAt =
-        alertOn === 'enter' ? getNextActiveMs(locationTask, snoozeEndMs ?? nowMs) : null;
+        alertOn === 'enter' ? getDeferredAlertMs(locationTask, snoozeEndMs ?? nowMs) : null;
       return { ...locationTask, visitAlerted: false, deferredAlertAt };
     }
     case 'duplicate':

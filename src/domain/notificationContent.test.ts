@@ -43,3 +43,24 @@ test('an alert for too many tasks to list targets only the listed ones', () => {
     target: { taskIds: buildNames('Item', 10) },
   });
 });
+
+test.each([
+  ['2027-01-08', 'Cake'],
+  ['2027-01-15', 'Cake (due Fri 15 Jan)'],
+])('an alert on 8 January shows a task due on %s as "%s"', (dueDate, expectedBody) => {
+  const { body } = buildLocationAlertContent(
+    buildLocationTask(),
+    buildTasks(['Cake'], { dueDate }),
+    NOW,
+  );
+
+  expect(body).toBe(expectedBody);
+});
+
+test('a linked task with blank details takes none of the listed lines', () => {
+  const openTasks = [buildLinkedTask(), ...buildTasks(buildNames('Item', 10))];
+
+  const { body } = buildLocationAlertContent(buildLocationTask({ details: '' }), openTasks, NOW);
+
+  expect(body).toMatch(/• Item 10$/);
+});

@@ -1,4 +1,5 @@
-import { getInstantMs } from './localTime';
+import { formatInlineDate } from './dateFormat';
+import { getInstantMs, getLocalDate } from './localTime';
 import type { LocationTask } from './locationTask';
 import {
   getLocationTaskNotificationId,
@@ -49,36 +50,38 @@ export function buildLocationAlertContent(
   openTasks: Task[],
   fireAt: number,
 ): NotificationContent {
-  const listedTasks = openTasks.slice(0, MAX_LISTED_TASK_COUNT);
+  // With blank details, the linked task is already named by the notification's title.
+  const bodyTasks = openTasks.filter(
+    task => task.source !== 'location' || locationTask.details !== '',
+  );
+  const unlistedTasks = new Set(bodyTasks.slice(MAX_LISTED_TASK_COUNT));
   return {
     id: getLocationTaskNotificationId(locationTask.id),
     title: locationTask.placeName,
-    body: getLocationAlertBody(locationTask, listedTasks, openTasks.length - listedTasks.length),
+    body: describeTasks(bodyTasks, getLocalDate(fireAt)) || MOVEMENT_MESSAGES[locationTask.alertOn],
     target: {
       type: 'locationTask',
       locationTaskId: locationTask.id,
-      taskIds: listedTasks.map(task => task.id),
+      taskIds: openTasks.filter(task => !unlistedTasks.has(task)).map(task => task.id),
     },
     fireAt,
   };
 }
 
-function getLocationAlertBody(
-  locationTask: LocationTask,
-  listedTasks: Task[],
-  unlistedCount: number,
-): string {
-  // With blank details, the linked task only repeats the notification's title.
-  const tasks = listedTasks.filter(
-    task => task.source !== 'location' || locationTask.details !== '',
-  );
-  if (tasks.length === 0) {
-    return MOVEMENT_MESSAGES[locationTask.alertOn];
+/** Shows a later due date, so that the user sees it before "All done" completes the task. */
+function describeTask({ title, dueDate }: Task, today: string): string {
+  return dueDate !== null && dueDate > today
+    ? `${title} (due ${formatInlineDate(dueDate, today)})`
+    : title;
+}
+
+function describeTasks(tasks: Task[], today: string): string {
+  if (tasks.length === 1) {
+    return `${describeTask(tasks[0], today)}\n${tasks[0].note}`.trim();
   }
-  const lines =
-    tasks.length === 1 ? [tasks[0].title, tasks[0].note] : tasks.map(task => `• ${task.title}`);
-  if (unlistedCount > 0) {
-    lines.push(`+${unlistedCount} more in Waylist`);
+  const lines = tasks.slice(0, MAX_LISTED_TASK_COUNT).map(task => `• ${describeTask(task, today)}`);
+  if (tasks.length > MAX_LISTED_TASK_COUNT) {
+    lines.push(`+${tasks.length - MAX_LISTED_TASK_COUNT} more in Waylist`);
   }
-  return lines.join('\n').trim();
+  return lines.join('\n');
 }

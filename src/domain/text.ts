@@ -1,4 +1,4 @@
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'‘’]/g;
 
 /** Letters that Unicode does not decompose into a base letter and a mark. */
 const LETTER_FOLDINGS: Record<string, string> = {
@@ -13,8 +13,6 @@ const LETTER_FOLDINGS: Record<string, string> = {
   ħ: 'h',
   ı: 'i',
   ς: 'σ',
-  '’': "'",
-  '‘': "'",
 };
 const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDINGS).join('')}]`, 'g');
 
@@ -33,11 +31,11 @@ export function sanitizeLine(text: string): string {
   return sanitizeText(text).replace(/\n+/g, ' ');
 }
 
-/** Folds case and accents. Apply it to both the stored text and the query. */
+/** Ignores case, accents and apostrophes. Apply it to both the stored text and the query. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(COMBINING_MARKS, '')
+    .replace(ACCENTS_AND_APOSTROPHES, '')
     .replace(FOLDED_LETTERS, letter => LETTER_FOLDINGS[letter]);
 }

@@ -6,12 +6,21 @@ import { getSettings } from '../db/repositories/settingsRepository';
 import { ALERT_COOLDOWN_MS } from '../domain/geofenceTransition';
 import type { LocationTask } from '../domain/locationTask';
 import { getLocationTaskNotificationId } from '../domain/notification';
-import { applyAlertStyle } from '../domain/notificationContent';
+import { applyAlertStyle, type NotificationContent } from '../domain/notificationContent';
+import { DEFAULT_SETTINGS } from '../domain/settings';
+import { logError } from '../utils/errors';
 import type { QueuedTransition } from '../platform/geofence/GeofenceService';
 import { displayOnce } from './messageService';
 import { readLocationAlertContent } from './notificationQueries';
 import type { ServiceContext } from './ServiceContext';
 import { previewTransitions } from './transitionService';
+
+const UNREADABLE_DATABASE_NOTICE: Omit<NotificationContent, 'fireAt'> = {
+  id: 'unreadable-database',
+  title: 'You may have a reminder here',
+  body: 'Waylist can’t read its data. Open it to fix that.',
+  target: { type: 'none' },
+};
 
 export async function postPendingAlerts(context: ServiceContext): Promise<void> {
   const { database } = context;
@@ -56,10 +65,22 @@ export function postUncommittedAlerts(
   transitions: QueuedTransition[],
 ): Promise<void> {
   const { database, clock, mutexes } = context;
+  const isRecent = (instantMs: number): boolean => clock.getNowMs() - instantMs < ALERT_COOLDOWN_MS;
+
   return mutexes.notifications.runExclusive(async () => {
-    for (const locationTask of await database.read(sql => previewTransitions(sql, transitions))) {
+    const locationTasks = await database
+      .read(sql => previewTransitions(sql, transitions))
+      .catch(error => logError('previewTransitions', error));
+    const { occurredAt } = transitions[transitions.length - 1];
+    if (!locationTasks && isRecent(occurredAt)) {
+      await displayOnce(
+        context,
+        applyAlertStyle({ ...UNREADABLE_DATABASE_NOTICE, fireAt: occurredAt }, DEFAULT_SETTINGS),
+      );
+    }
+    for (const locationTask of locationTasks ?? []) {
       const { pendingAlertAt } = locationTask;
-      if (pendingAlertAt !== null && clock.getNowMs() - pendingAlertAt < ALERT_COOLDOWN_MS) {
+      if (pendingAlertAt !== null && isRecent(pendingAlertAt)) {
         await postAlert(context, locationTask, pendingAlertAt);
       }
     }

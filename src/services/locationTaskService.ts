@@ -1,6 +1,6 @@
 import * as locationTaskRepository from '../db/repositories/locationTaskRepository';
 import { getLinkedTask, updateTask } from '../db/repositories/taskRepository';
-import { getNextActiveMs } from '../domain/alertWindow';
+import { getDeferredAlertMs } from '../domain/alertWindow';
 import { getLinkedTaskText } from '../domain/linkedTaskText';
 import {
   INITIAL_ALERT_STATE,
@@ -86,6 +86,6 @@ function getDeferredAlertAfterEdit(edited: LocationTask, nowMs: number): number 
   if (!isWaitingForWindow) {
     return deferredAlertAt;
   }
-  const nextActiveMs = getNextActiveMs(edited, nowMs);
-  return nextActiveMs > nowMs ? nextActiveMs : null;
+  const alertMs = getDeferredAlertMs(edited, nowMs);
+  return alertMs > nowMs ? alertMs : null;
 }

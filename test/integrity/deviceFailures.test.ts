@@ -154,3 +154,12 @@ test('a recovery finishes although unregisterAll never settles', async () => {
 
   expect(await readOpenTitles(app)).toEqual(['Buy milk']);
 });
+
+test('an entry with a corrupt database asks the user to open the app', async () => {
+  const app = await startApp(MONITORED);
+  app.sqlDriver.replaceFile(new Uint8Array(4096).fill(7));
+
+  await deliverTransition(app);
+
+  expect(app.notifier.posted).toMatchObject([{ title: 'You may have a reminder here' }]);
+});

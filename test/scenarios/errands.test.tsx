@@ -59,5 +59,7 @@ test('a task completed from a place alert on Saturday has no timed reminder on M
   await launchApp(app);
 
   expect(reminder.localDateTime).toBe('2027-01-11 17:00');
-  expect(app.notifier.posted).toMatchObject([{ title: 'Library', body: 'Return books' }]);
+  expect(app.notifier.posted).toMatchObject([
+    { title: 'Library', body: 'Return books (due Mon 11 Jan)' },
+  ]);
 });

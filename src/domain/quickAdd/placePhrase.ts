@@ -5,7 +5,7 @@ const PREPOSITION = /(?<=^| )(?:at |@ ?)/gi;
 
 function normalizePlaceName(placeName: string): string {
   return normalizeSearchText(placeName)
-    .replace(/['.!]/g, '')
+    .replace(/[.!]/g, '')
     .replace(/\s+/g, ' ')
     .replace(/^the /, '');
 }

@@ -194,6 +194,7 @@ describe('searching', () => {
     ['CREME', ['Crème fraîche']],
     ['fraîche crè', ['Crème fraîche']],
     ['strasse', ['Große Straße']],
+    ['joes', ['Trader Joe’s']],
     ['%', ['100% juice']],
     ['_', ['file_name']],
     ['photo', ['Collect parcel']],
@@ -202,7 +203,7 @@ describe('searching', () => {
     ['  ', []],
   ])('"%s" finds %j', async (query, expectedTitles) => {
     const tasks = [
-      ...buildTasks(['Crème fraîche', 'Große Straße', '100% juice', 'file_name']),
+      ...buildTasks(['Crème fraîche', 'Große Straße', '100% juice', 'file_name', 'Trader Joe’s']),
       buildTask({ done: true }),
     ];
     const { store } = await startApp({ tasks, locationTasks: [buildLocationTask()] });
