@@ -63,3 +63,11 @@ test('the last row stays above the undo bar', async ({ preview, phone }) => {
   const rowBox = (await getRow(phone, 'Task 30').boundingBox())!;
   expect(rowBox.y + rowBox.height).toBeLessThan(undoBox.y);
 });
+
+test('a press on the selected tab scrolls to the top', async ({ preview, phone }) => {
+  await openAtEndOfLongList(preview);
+
+  await preview.openTab('List');
+
+  await expect(getRow(phone, 'Task 1')).toBeInViewport({ ratio: 1 });
+});

@@ -162,3 +162,24 @@ test.describe('drag', () => {
     expect((await listRowTitles(phone)).slice(0, 2)).toEqual(['Task 24', 'Task 1']);
   });
 });
+
+test.describe('under Reduce Motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('a swipe deletes the task', async ({ preview, phone }) => {
+    await preview.open({ data });
+
+    await swipeRowAway(preview, 'Bread');
+
+    await expect.poll(() => listRowTitles(phone)).toEqual(['Milk', 'Eggs', 'Tea']);
+  });
+
+  test('a drag moves the task', async ({ preview, phone, page }) => {
+    await preview.open({ data });
+
+    await startLongPressDrag(getRow(phone, 'Milk'), { y: 90 });
+    await page.mouse.up();
+
+    await expect.poll(() => listRowTitles(phone)).toEqual(['Bread', 'Milk', 'Eggs', 'Tea']);
+  });
+});

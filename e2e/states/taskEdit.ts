@@ -81,6 +81,16 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'task-edit-saving',
+    async arrange(preview) {
+      const saveButton = preview.phone.getByRole('button', { name: 'Save', exact: true });
+      await retitleTask(preview, 'Buy oat milk');
+      await preview.setFault('databaseStall', true);
+      await saveButton.click();
+      await expect(saveButton).toHaveAttribute('aria-busy', 'true');
+    },
+  },
+  {
     name: 'task-edit-write-error',
     async arrange(preview) {
       await retitleTask(preview, 'Buy oat milk');

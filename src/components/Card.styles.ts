@@ -8,5 +8,6 @@ export const useStyles = defineStyles(({ colors, elevation }) => ({
   floating: elevation.floating,
   padded: { padding: SPACING.gutter, gap: SPACING.md },
   separator: { height: 1, backgroundColor: colors.separator },
-  insetSeparator: { marginLeft: ROW_TEXT_INSET },
+  gutterInset: { marginLeft: SPACING.gutter },
+  tileInset: { marginLeft: ROW_TEXT_INSET },
 }));

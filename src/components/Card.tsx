@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useStyles } from './Card.styles';
 
 interface CardProps extends ViewProps {
@@ -31,7 +32,8 @@ export function Card({
 /** `isInset` aligns the line with the text of a `CardRow`. */
 export function Separator({ isInset = false }: { isInset?: boolean }): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.separator, isInset && styles.insetSeparator]} />;
+  const insetStyle = useHasLargeText() ? styles.gutterInset : styles.tileInset;
+  return <View style={[styles.separator, isInset && insetStyle]} />;
 }
 
 /** A card with a separator between its children. */

@@ -20,8 +20,8 @@ export const useStyles = defineStyles(() => ({
     alignItems: 'center',
     columnGap: SPACING.md,
     rowGap: SPACING.sm,
-    marginLeft: 10,
   },
+  contentAfterTile: { marginLeft: 10 },
   text: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: '100%' },
 }));

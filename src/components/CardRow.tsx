@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import type { Tone } from '../theme/tones';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -37,10 +38,11 @@ export function CardRow({
 }: CardRowProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const hasTile = !useHasLargeText();
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
-      <View style={styles.content}>
+      {hasTile && <IconTile icon={icon} tone={tone} />}
+      <View style={[styles.content, hasTile && styles.contentAfterTile]}>
         <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
           <AppText variant="row">{title}</AppText>
           {subtitle !== undefined && (

@@ -18,7 +18,7 @@ interface ChoiceGridProps {
   trailing?: ReactNode;
 }
 
-/** Choices in equal columns inside a card. A narrow screen or large text gets fewer columns. */
+/** Choices in equal columns inside a card. A narrow screen or large text gets fewer, wider ones. */
 export function ChoiceGrid({
   role,
   accessibilityLabel,
@@ -32,14 +32,22 @@ export function ChoiceGrid({
   const fittingCount = Math.floor((width - HORIZONTAL_INSET) / columnWidth);
   // Balances the rows, so that seven choices wrap as four and three.
   const balancedCount = Math.ceil(children.length / Math.ceil(children.length / fittingCount));
-  const columnCount = fittingCount >= maxColumnCount ? maxColumnCount : balancedCount;
+  const hasAllColumns = fittingCount >= maxColumnCount;
+  const columnCount = hasAllColumns ? maxColumnCount : balancedCount;
   // Under 100% in total, or a rounding error could wrap the last column.
   const columnPercent = 99.9 / columnCount;
 
   return (
     <View role={role} aria-label={accessibilityLabel} style={styles.grid}>
       {children.map(choice => (
-        <View key={choice.key} style={[styles.cell, { width: `${columnPercent}%` }]}>
+        <View
+          key={choice.key}
+          style={[
+            styles.cell,
+            hasAllColumns && styles.centeredCell,
+            { width: `${columnPercent}%` },
+          ]}
+        >
           {choice}
         </View>
       ))}
@@ -55,5 +63,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -3,
     marginVertical: -SPACING.xs,
   },
-  cell: { alignItems: 'center', paddingHorizontal: 3, paddingVertical: SPACING.xs },
+  centeredCell: { alignItems: 'center' },
+  cell: { paddingHorizontal: 3, paddingVertical: SPACING.xs },
 });

@@ -18,7 +18,7 @@ export const useStyles = defineStyles(({ colors, elevation }) => ({
     ...elevation.floating,
   },
   fullHeight: { flexGrow: 1 },
-  title: { margin: SPACING.lg, marginTop: SPACING.xl, marginBottom: SPACING.sm },
+  title: { marginTop: SPACING.xl, marginBottom: SPACING.sm },
   content: { paddingHorizontal: SPACING.lg },
   actions: {
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { DURATIONS_MS, SPACING } from '../theme/tokens';
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
@@ -28,6 +29,13 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // With large text, a fixed heading and the buttons could leave no room for the content.
+  const isHeadingScrolling = useHasLargeText() && searchField === undefined;
+  const heading = (
+    <AppText role="heading" variant="heading" style={styles.title}>
+      {title}
+    </AppText>
+  );
 
   // No native animation: iOS cannot close a modal screen while a dialog above it is still closing.
   return (
@@ -44,9 +52,7 @@ export function Dialog({
           onAccessibilityEscape={onDismiss}
           style={[styles.card, searchField !== undefined && styles.fullHeight]}
         >
-          <AppText role="heading" variant="heading" style={styles.title}>
-            {title}
-          </AppText>
+          {!isHeadingScrolling && <View style={styles.content}>{heading}</View>}
           {searchField}
           <ScrollView
             keyboardDismissMode="on-drag"
@@ -54,6 +60,7 @@ export function Dialog({
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
+            {isHeadingScrolling && heading}
             {children}
           </ScrollView>
           <View style={styles.actions}>{actions}</View>

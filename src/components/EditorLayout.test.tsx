@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { openTaskEditor, pressLocationAlert } from '../../test/editorActions';
 import { buildLocationTask } from '../../test/factories';
-import { performAction, pressButton, pressControl } from '../../test/renderApp';
+import { allowLoggedErrors } from '../../test/fakeDevice';
+import { performAction, pressButton, pressControl, typeText } from '../../test/renderApp';
 
 /** Attaches a task to an unmonitored place and saves it. The registration stays pending. */
 async function startSlowSave() {
@@ -38,4 +39,16 @@ test('follows a notification pressed during a slow write when it ends', async ()
   await performAction(finishRegistration);
 
   expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+test('the message about a failed write can be dismissed', async () => {
+  allowLoggedErrors();
+  const app = await openTaskEditor();
+  await typeText('Title', 'Buy oat milk');
+  app.sqlDriver.setWritesFailing(true);
+  await pressButton('Save');
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText('That didn’t save')).toBeNull();
 });

@@ -76,7 +76,7 @@ export function EditorLayout({
       />
       {exit.hasFailed && (
         <View style={styles.error}>
-          <Banner tone="error" {...WRITE_ERROR} />
+          <Banner tone="error" {...WRITE_ERROR} onDismiss={exit.clearFailure} />
         </View>
       )}
       <ScrollContent>

@@ -12,10 +12,14 @@ const VIEW_BOX = { width: 220, height: 180 };
 const MARK_SCALE = 82 / MARK_HEIGHT;
 const MARK_TRANSFORM = `translate(${110 - (MARK_WIDTH * MARK_SCALE) / 2} 45) scale(${MARK_SCALE})`;
 
-/** Two tinted rings, which shrink on a short screen so that the text below stays in view. */
+/** An illustration shrinks on a short screen, so that the text below it stays in view. */
+function useIllustrationScale(): number {
+  return Math.min(1, useWindowDimensions().height / 800) ** 2;
+}
+
 function Rings({ tone, children }: { tone: Tone; children?: ReactNode }): ReactNode {
   const fill = useTheme().colors[TONES[tone].background];
-  const scale = Math.min(1, useWindowDimensions().height / 800) ** 2;
+  const scale = useIllustrationScale();
   return (
     <Svg
       aria-hidden
@@ -60,11 +64,12 @@ export function MarkIllustration(): ReactNode {
 }
 
 export function IconIllustration({ icon, tone }: { icon: LucideIcon; tone: Tone }): ReactNode {
+  const size = 48 * useIllustrationScale();
   return (
     <View style={styles.illustration}>
       <Rings tone={tone} />
       <View style={styles.icon}>
-        <Icon icon={icon} color={TONES[tone].foreground} size={44} strokeWidth={2} />
+        <Icon icon={icon} color={TONES[tone].foreground} size={size} strokeWidth={2} />
       </View>
     </View>
   );

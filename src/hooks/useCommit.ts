@@ -9,7 +9,7 @@ export const WRITE_ERROR = {
   message: 'Nothing was lost. Check that your phone has free space, then try again.',
 };
 
-export type CommitResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
+type CommitResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
 
 /**
  * Returns a function that dispatches a write and shows a toast if it fails. A modal screen hides

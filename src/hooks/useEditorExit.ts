@@ -24,6 +24,7 @@ interface EditorExit {
   isConfirmingDiscard: boolean;
   /** Runs `operation` once and leaves. If it rejects, the editor stays with its text. */
   submitOperation(name: OperationName, operation: EditorOperation): Promise<void>;
+  clearFailure(): void;
   confirmDiscard(): void;
   cancelDiscard(): void;
 }
@@ -79,6 +80,7 @@ export function useEditorExit(isDirty: boolean): EditorExit {
     hasFailed,
     isConfirmingDiscard: blockedAction !== null,
     submitOperation,
+    clearFailure: () => setHasFailed(false),
     confirmDiscard() {
       setBlockedAction(null);
       if (blockedAction) {

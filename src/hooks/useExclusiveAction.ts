@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { logError } from '../utils/errors';
 
-export interface ActionFailure<ActionName> {
+interface ActionFailure<ActionName> {
   actionName: ActionName;
   error: unknown;
 }

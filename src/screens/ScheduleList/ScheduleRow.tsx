@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Separator } from '../../components/Card';
@@ -11,6 +11,7 @@ import { Switch } from '../../components/Switch';
 import { describeRule } from '../../domain/recurrenceSummary';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCommit } from '../../hooks/useCommit';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { selectToday } from '../../redux/slices/appSlice';
 import { selectUses24HourClock } from '../../redux/slices/deviceSlice';
 import { editSchedule } from '../../redux/thunks/scheduleThunks';
@@ -19,8 +20,6 @@ import type { ScheduleItem } from './scheduleItems';
 import { describeNextOccurrence } from './scheduleLabels';
 import { useStyles } from './ScheduleRow.styles';
 
-const LARGE_FONT_SCALE = 1.5;
-
 export function ScheduleRow({ item }: { item: ScheduleItem }): ReactNode {
   const { schedule, isFirst, isLast } = item;
   const styles = useStyles();
@@ -28,7 +27,7 @@ export function ScheduleRow({ item }: { item: ScheduleItem }): ReactNode {
   const commit = useCommit();
   const today = useAppSelector(selectToday);
   const uses24HourClock = useAppSelector(selectUses24HourClock);
-  const hasRoomForTile = useWindowDimensions().fontScale < LARGE_FONT_SCALE;
+  const hasRoomForTile = !useHasLargeText();
   const ruleText = describeRule(schedule);
   const nextText = describeNextOccurrence(schedule, today, uses24HourClock);
   const willNotify = schedule.active && schedule.notify;

@@ -1,7 +1,7 @@
 import { addDays, getWeekday } from '../../domain/calendarDate';
 import { formatLongDate } from '../../domain/dateFormat';
 
-export interface DueDateChoice {
+interface DueDateChoice {
   dueDate: string | null;
   label: string;
   accessibilityLabel?: string;

@@ -1,5 +1,5 @@
 import { defineStyles } from '../../../theme/defineStyles';
-import { RADII, SPACING } from '../../../theme/tokens';
+import { RADII, SPACING, TOUCH_TARGET } from '../../../theme/tokens';
 
 export const useStyles = defineStyles(({ colors }) => ({
   card: { paddingLeft: SPACING.gutter, paddingRight: 10 },
@@ -12,5 +12,13 @@ export const useStyles = defineStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   field: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  input: { flex: 1, maxHeight: 136, paddingTop: 19, paddingBottom: 19 },
+  // Text that scrolls runs through the padding, so the margin keeps it off the chip and the edge.
+  input: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    maxHeight: 132,
+    marginVertical: 5,
+    paddingTop: 14,
+    paddingBottom: 14,
+  },
 }));

@@ -2,7 +2,7 @@ import { parsePastedList, type PastedListResult } from '../../../domain/pastedLi
 
 const LINE_BREAKS = /[\r\n\u2028\u2029]+/g;
 
-export type TextChange =
+type TextChange =
   | { type: 'edit'; text: string }
   | { type: 'submit' }
   | { type: 'pasteList'; list: PastedListResult };

@@ -10,6 +10,7 @@ import { AppText } from '../../../components/AppText';
 import { CardSegment } from '../../../components/CardSegment';
 import { Icon } from '../../../components/Icon';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { CHROME_MAX_FONT_SCALE } from '../../../theme/tokens';
 import { useDragGesture } from '../drag/useDragGesture';
 import type { DragHandlers } from '../drag/useTaskDrag';
 import type { TaskItem } from '../listItems';
@@ -82,7 +83,11 @@ export const TaskRow = memo(function TaskRowContent({
             {swipe.isSwiping && (
               <View aria-hidden style={styles.deleteTile}>
                 <Icon icon={Trash2} color="onDestructive" size={18} />
-                <AppText variant="button" color="onDestructive">
+                <AppText
+                  variant="button"
+                  color="onDestructive"
+                  maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+                >
                   Delete
                 </AppText>
               </View>
