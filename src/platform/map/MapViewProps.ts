@@ -24,7 +24,10 @@ export interface MapViewProps {
   pins: MapPin[];
   /** Pass true only after location permission is granted, because iOS prompts otherwise. */
   showsUserLocation: boolean;
-  /** Space in dp that overlays cover. The centre and the legal notice stay clear of it. */
+  /**
+   * For a full-screen map: the space in dp that the safe area and overlays cover. The centre and
+   * the legal notice stay clear of it.
+   */
   padding?: { top: number; bottom: number };
   /** Called when the viewport stops moving. */
   onRegionChange?(region: MapRegion): void;

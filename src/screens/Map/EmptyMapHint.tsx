@@ -5,12 +5,14 @@ import { Card } from '../../components/Card';
 import { CardRow } from '../../components/CardRow';
 import { SPACING } from '../../theme/tokens';
 
-export const EMPTY_MAP_MESSAGE = 'Long-press the map to add a place reminder.';
-
 export function EmptyMapHint(): ReactNode {
   return (
     <Card isFloating style={styles.card}>
-      <CardRow icon={MapPinPlus} tone="primary" title={EMPTY_MAP_MESSAGE} />
+      <CardRow
+        icon={MapPinPlus}
+        tone="primary"
+        title="Long-press the map to add a place reminder."
+      />
     </Card>
   );
 }

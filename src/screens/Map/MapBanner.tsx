@@ -2,6 +2,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { MonitoringBanner, SettingsBanner } from '../../components/MonitoringBanner';
 import type { MonitoringMessage } from '../../components/monitoringMessages';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectRefusedMonitoring } from '../../redux/slices/locationTasksSlice';
 import type { PositionFailure, UserLocator } from './useUserLocator';
@@ -31,6 +32,8 @@ interface MapBannerProps {
 /** Shows one banner at most, so that the map stays in view. */
 export function MapBanner({ locator, isCardOpen }: MapBannerProps): ReactNode {
   const refused = useAppSelector(selectRefusedMonitoring);
+  useAnnouncement(locator.failure && POSITION_MESSAGES[locator.failure].title);
+
   if (refused) {
     return <MonitoringBanner />;
   }

@@ -7,7 +7,7 @@ import { createMapRegion, getRegionCenter } from '../../domain/mapRegion';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { checkPosition } from '../../redux/thunks/syncThunks';
 import { TOUCH_TARGET } from '../../theme/tokens';
-import type { NewPlace } from './searchQuery';
+import type { NewPlace } from './search/searchQuery';
 import type { MapCamera } from './useMapCamera';
 import type { UserLocator } from './useUserLocator';
 

@@ -111,7 +111,7 @@ describe('the switch', () => {
     await pressControl('switch', 'Monitoring');
 
     expect(
-      screen.getByText("You're here now. We'll alert you next time you arrive."),
+      screen.getByText('You’re here now. We’ll alert you next time you arrive.'),
     ).toBeOnTheScreen();
     expect(app.notifier.posted).toEqual([]);
   });

@@ -1,4 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  StyleSheet,
+} from 'react-native';
 import { buildLocationTask } from '../../../test/factories';
 import { allowLoggedErrors, type DeviceOptions } from '../../../test/fakeDevice';
 import {
@@ -15,6 +21,7 @@ import {
   renderApp,
   typeText,
 } from '../../../test/renderApp';
+import { MapScreen } from './MapScreen';
 
 const GRAZ = {
   displayName: 'Graz',
@@ -34,7 +41,34 @@ function searchPlaces(text: string) {
   return typeText('Search places', text);
 }
 
+test('keeps the results above a keyboard that opened before the first letter', async () => {
+  await renderSearch();
+  await performAction(() =>
+    DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 500 } }),
+  );
+
+  await searchPlaces('graz');
+  const [searchArea] = screen.UNSAFE_getByType(MapScreen).findByType(KeyboardAvoidingView).children;
+  await performAction(() =>
+    fireEvent(searchArea, 'layout', {
+      persist() {},
+      nativeEvent: { layout: { y: 100, height: 600 } },
+    }),
+  );
+
+  expect(StyleSheet.flatten(searchArea.props.style).paddingBottom).toBe(208);
+});
+
 describe('a name', () => {
+  test('with no match is reported to a screen reader', async () => {
+    await renderSearch();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await searchPlaces('corner shop');
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['No places found']]);
+  });
+
   test('opens the editor for the result that is pressed', async () => {
     await renderSearch();
     await searchPlaces('graz');

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import type { GeoPoint } from '../../domain/geo';
 import type { LocationTask } from '../../domain/locationTask';
 import {
@@ -14,17 +14,18 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectLocationTasks } from '../../redux/slices/locationTasksSlice';
+import { SPACING } from '../../theme/tokens';
+import { LocationTaskCard } from './card/LocationTaskCard';
+import { useCardSelection } from './card/useCardSelection';
 import { EmptyMapHint } from './EmptyMapHint';
-import { LocationTaskCard } from './LocationTaskCard';
-import { LocationTaskList } from './LocationTaskList';
+import { LocationTaskList } from './list/LocationTaskList';
 import { MapBanner } from './MapBanner';
 import { MapButtons } from './MapButtons';
 import { MapOverlay } from './MapOverlay';
-import { MapSearchBar } from './MapSearchBar';
 import { PinMap } from './PinMap';
-import type { NewPlace } from './searchQuery';
-import { SearchResults } from './SearchResults';
-import { useCardSelection } from './useCardSelection';
+import { MapSearchBar } from './search/MapSearchBar';
+import type { NewPlace } from './search/searchQuery';
+import { SearchResults } from './search/SearchResults';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useMapCamera } from './useMapCamera';
 import { useMapRequests } from './useMapRequests';
@@ -124,15 +125,24 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
           onSelect={zoomToLocationTask}
         />
       )}
-      {isSearching ? (
-        <SearchResults
-          text={query}
-          origin={getRegionCenter(camera.region ?? DEFAULT_MAP_REGION)}
-          isMapAvailable={isMapAvailable}
-          onSelect={zoomToLocationTask}
-          onAdd={openNewPlace}
-        />
-      ) : (
+      {/* Always mounted, because it ignores a keyboard that opened before it was. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={isSearching}
+        keyboardVerticalOffset={SPACING.sm}
+        style={isSearching && styles.searchArea}
+      >
+        {isSearching && (
+          <SearchResults
+            text={query}
+            origin={getRegionCenter(camera.region ?? DEFAULT_MAP_REGION)}
+            isMapAvailable={isMapAvailable}
+            onSelect={zoomToLocationTask}
+            onAdd={openNewPlace}
+          />
+        )}
+      </KeyboardAvoidingView>
+      {!isSearching && (
         <MapOverlay
           banner={<MapBanner locator={locator} isCardOpen={selected !== undefined} />}
           buttons={
@@ -159,4 +169,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  searchArea: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -38,7 +38,7 @@ test('promises an alert to a user who has arrived before the window', () => {
     deferredAlertAt: NOW + 2 * HOUR_MS,
   });
 
-  expect(note).toBe("You're here early. If you stay, we'll alert you on time.");
+  expect(note).toBe('You’re here early. If you stay, we’ll alert you on time.');
 });
 
 test('reports a failure instead of a snooze', () => {

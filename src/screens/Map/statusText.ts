@@ -22,8 +22,8 @@ interface TimeContext {
 const ACTIVE_LABELS = { enter: 'Alerts you when you arrive', exit: 'Alerts you when you leave' };
 
 const INSIDE_NOTES = {
-  enter: "You're here now. We'll alert you next time you arrive.",
-  exit: "You're here now. We'll alert you when you leave.",
+  enter: 'You’re here now. We’ll alert you next time you arrive.',
+  exit: 'You’re here now. We’ll alert you when you leave.',
 };
 
 function describeNextAlert(
@@ -42,7 +42,7 @@ function describeNextAlert(
     return {
       label: `Waiting until ${formatInstant(nextActiveMs, today, uses24HourClock)}`,
       note: isAlertDeferred
-        ? "You're here early. If you stay, we'll alert you on time."
+        ? 'You’re here early. If you stay, we’ll alert you on time.'
         : undefined,
     };
   }

@@ -4,7 +4,7 @@ import type { LocationTask } from '../../domain/locationTask';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectLocationTask } from '../../redux/slices/locationTasksSlice';
-import { parseSearchQuery, type NewPlace } from './searchQuery';
+import { parseSearchQuery, type NewPlace } from './search/searchQuery';
 
 interface MapRequestHandlers {
   onSelect(locationTask: LocationTask): void;

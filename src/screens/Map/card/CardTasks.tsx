@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { AppPressable } from '../../components/AppPressable';
-import { AppText } from '../../components/AppText';
-import { Checkmark } from '../../components/Checkmark';
-import { splitTitle, type TaskText } from '../../domain/linkedTaskText';
-import type { LocationTask } from '../../domain/locationTask';
-import { compareOpenTasks, type Task } from '../../domain/task';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useCommit } from '../../hooks/useCommit';
-import { useDependencies } from '../../hooks/useDependencies';
-import { selectOpenTasks } from '../../redux/slices/tasksSlice';
-import { setTaskDone } from '../../redux/thunks/taskThunks';
-import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { AppPressable } from '../../../components/AppPressable';
+import { AppText } from '../../../components/AppText';
+import { Checkmark } from '../../../components/Checkmark';
+import { splitTitle, type TaskText } from '../../../domain/linkedTaskText';
+import type { LocationTask } from '../../../domain/locationTask';
+import { compareOpenTasks, type Task } from '../../../domain/task';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useCommit } from '../../../hooks/useCommit';
+import { useDependencies } from '../../../hooks/useDependencies';
+import { selectOpenTasks } from '../../../redux/slices/tasksSlice';
+import { setTaskDone } from '../../../redux/thunks/taskThunks';
+import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
 
 function TaskLines({ title, note, done = false }: TaskText & { done?: boolean }): ReactNode {
   return (

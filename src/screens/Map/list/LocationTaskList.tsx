@@ -2,21 +2,23 @@ import { FlashList } from '@shopify/flash-list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { EmptyState } from '../../components/EmptyState';
-import { MarkIllustration } from '../../components/Illustration';
-import { SectionLabel } from '../../components/Section';
-import type { LocationTask } from '../../domain/locationTask';
-import { formatCount } from '../../domain/numberFormat';
-import { useAppSelector } from '../../hooks/useAppStore';
-import type { MapAvailability } from '../../platform/deviceInfo/DeviceInfo';
-import { selectLocationTasks } from '../../redux/slices/locationTasksSlice';
-import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
-import { EMPTY_MAP_MESSAGE } from './EmptyMapHint';
+import { Banner } from '../../../components/Banner';
+import { EmptyState } from '../../../components/EmptyState';
+import { MarkIllustration } from '../../../components/Illustration';
+import { SectionLabel } from '../../../components/Section';
+import type { LocationTask } from '../../../domain/locationTask';
+import { sortByPlaceName } from '../../../domain/locationTaskOrder';
+import { formatCount } from '../../../domain/numberFormat';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import type { MapAvailability } from '../../../platform/deviceInfo/DeviceInfo';
+import { selectLocationTasks } from '../../../redux/slices/locationTasksSlice';
+import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
 import { LocationTaskRow } from './LocationTaskRow';
-import type { MapPadding } from './MapOverlay';
+import type { MapPadding } from '../MapOverlay';
 
 const ADD_BUTTON_CLEARANCE = TOUCH_TARGET + SPACING.xxl;
+
+const ADD_PLACE_HINT = 'To add a place, search for it, or tap + when you are there.';
 
 const UNAVAILABILITY_CAUSES = {
   'no-api-key': 'This copy of Waylist was built without a Google Maps key.',
@@ -27,13 +29,6 @@ interface LocationTaskListProps {
   mapAvailability: MapAvailability;
   padding: MapPadding;
   onSelect(locationTask: LocationTask): void;
-}
-
-function sortByPlaceName(locationTasks: LocationTask[]): LocationTask[] {
-  const collator = new Intl.Collator('en-GB', { numeric: true });
-  return [...locationTasks].sort((left, right) =>
-    collator.compare(left.placeName, right.placeName),
-  );
 }
 
 export function LocationTaskList({
@@ -65,7 +60,7 @@ export function LocationTaskList({
                 tone="primary"
                 icon={MapIcon}
                 title="The map isn’t available"
-                message={`${UNAVAILABILITY_CAUSES[mapAvailability]} To add a place, search for it, or tap + when you are there.`}
+                message={`${UNAVAILABILITY_CAUSES[mapAvailability]} ${ADD_PLACE_HINT}`}
               />
             )}
             {rows.length > 0 && <SectionLabel label={formatCount(rows.length, 'place')} />}
@@ -75,9 +70,7 @@ export function LocationTaskList({
           <EmptyState
             illustration={<MarkIllustration />}
             title="No places yet"
-            message={
-              isMapAvailable ? EMPTY_MAP_MESSAGE : 'Your place reminders will be listed here.'
-            }
+            message={isMapAvailable ? ADD_PLACE_HINT : 'Your place reminders will be listed here.'}
           />
         }
         contentContainerStyle={[
@@ -93,6 +86,6 @@ export function LocationTaskList({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
-  header: { gap: SPACING.md, paddingVertical: SPACING.sm },
+  content: { flexGrow: 1 },
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
 });

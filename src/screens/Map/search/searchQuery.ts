@@ -4,10 +4,10 @@ import {
   parseCoordinates,
   type CoordinateError,
   type CoordinateInputHint,
-} from '../../domain/coordinates';
-import { getDistanceM, type GeoPoint } from '../../domain/geo';
-import type { LocationTask } from '../../domain/locationTask';
-import { normalizeSearchText } from '../../domain/text';
+} from '../../../domain/coordinates';
+import { getDistanceM, type GeoPoint } from '../../../domain/geo';
+import type { LocationTask } from '../../../domain/locationTask';
+import { normalizeSearchText } from '../../../domain/text';
 
 const MAX_SAVED_MATCH_COUNT = 20;
 
@@ -19,7 +19,7 @@ export interface NewPlace {
 
 export type QueryProblem = Exclude<CoordinateError, 'no-coordinates'> | CoordinateInputHint;
 
-export type SearchQuery =
+type SearchQuery =
   | { type: 'point'; newPlace: NewPlace }
   | { type: 'name'; name: string }
   | { type: 'unusable'; problem: QueryProblem };

@@ -2,23 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { IconTile } from '../../components/IconTile';
-import { Switch } from '../../components/Switch';
-import type { LocationTask } from '../../domain/locationTask';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
-import { CHROME_MAX_FONT_SCALE, DURATIONS_MS } from '../../theme/tokens';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { IconTile } from '../../../components/IconTile';
+import { Switch } from '../../../components/Switch';
+import type { LocationTask } from '../../../domain/locationTask';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
+import { CHROME_MAX_FONT_SCALE, DURATIONS_MS, TOUCH_TARGET } from '../../../theme/tokens';
 import { CardNotes } from './CardNotes';
 import { CardTasks } from './CardTasks';
 import { useStyles } from './LocationTaskCard.styles';
-import { useLocationTaskLabels } from './useLocationTaskLabels';
-import { useMonitoringSwitch } from './useMonitoringSwitch';
+import { useLocationTaskLabels } from '../useLocationTaskLabels';
+import { useMonitoringSwitch } from '../useMonitoringSwitch';
 
 interface LocationTaskCardProps {
   locationTask: LocationTask;
@@ -33,7 +34,7 @@ export function LocationTaskCard({ locationTask, onClose }: LocationTaskCardProp
   const { regionText, alertWindowText, statusText } = useLocationTaskLabels(locationTask);
   const setMonitoring = useMonitoringSwitch(id);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`Showing ${placeName}`), [placeName]);
+  useAnnouncement(`Showing ${placeName}`);
 
   return (
     <Animated.View entering={FadeInDown.duration(DURATIONS_MS.normal)} style={styles.container}>
@@ -49,7 +50,12 @@ export function LocationTaskCard({ locationTask, onClose }: LocationTaskCardProp
                 {regionText}
               </AppText>
             </View>
-            <IconButton icon={X} accessibilityLabel="Close" diameter={36} onPress={onClose} />
+            <IconButton
+              icon={X}
+              accessibilityLabel="Close"
+              diameter={TOUCH_TARGET}
+              onPress={onClose}
+            />
           </View>
           <CardTasks locationTask={locationTask} />
           <CardNotes alertWindowText={alertWindowText} statusText={statusText} />
@@ -71,7 +77,7 @@ export function LocationTaskCard({ locationTask, onClose }: LocationTaskCardProp
           </View>
           <Button
             variant="tonal"
-            icon={Pencil}
+            icon={isNarrow ? undefined : Pencil}
             label="Edit"
             maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
             onPress={() => navigation.navigate('LocationTaskEdit', { locationTask })}

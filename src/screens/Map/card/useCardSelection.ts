@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import type { LocationTask } from '../../domain/locationTask';
-import { createMapRegion } from '../../domain/mapRegion';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { selectLocationTask } from '../../redux/slices/locationTasksSlice';
-import type { MapPadding } from './MapOverlay';
-import type { MapCamera } from './useMapCamera';
+import type { LocationTask } from '../../../domain/locationTask';
+import { createMapRegion } from '../../../domain/mapRegion';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { selectLocationTask } from '../../../redux/slices/locationTasksSlice';
+import type { MapPadding } from '../MapOverlay';
+import type { MapCamera } from '../useMapCamera';
 
 interface Selection {
   locationTaskId: string;

@@ -5,7 +5,8 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { CardRow } from '../../components/CardRow';
+import { CardRow } from '../../../components/CardRow';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { QueryProblem } from './searchQuery';
 
 type SearchProblem = QueryProblem | 'offline' | 'no-match' | 'no-match-without-map';
@@ -57,8 +58,10 @@ const MESSAGES: Record<SearchProblem, { icon: LucideIcon; title: string; subtitl
 };
 
 export function SearchMessage({ problem }: { problem: SearchProblem }): ReactNode {
+  useAnnouncement(MESSAGES[problem].title);
+
   return (
-    <View accessible aria-live="polite">
+    <View accessible>
       <CardRow {...MESSAGES[problem]} />
     </View>
   );

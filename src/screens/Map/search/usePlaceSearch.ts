@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { SECOND_MS } from '../../domain/duration';
-import type { GeoPoint } from '../../domain/geo';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useDependencies } from '../../hooks/useDependencies';
-import type { PlaceResult } from '../../platform/placeLookup/PlaceLookup';
-import { selectIsOnline } from '../../redux/slices/deviceSlice';
-import { logError } from '../../utils/errors';
-import { applyTimeout } from '../../utils/timeout';
+import { SECOND_MS } from '../../../domain/duration';
+import type { GeoPoint } from '../../../domain/geo';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useDependencies } from '../../../hooks/useDependencies';
+import type { PlaceResult } from '../../../platform/placeLookup/PlaceLookup';
+import { selectIsOnline } from '../../../redux/slices/deviceSlice';
+import { logError } from '../../../utils/errors';
+import { applyTimeout } from '../../../utils/timeout';
 
-export const SEARCH_TIMEOUT_MS = 10 * SECOND_MS;
+const SEARCH_TIMEOUT_MS = 10 * SECOND_MS;
 
 type SearchReply = PlaceResult[] | 'pending' | 'unreachable';
 

@@ -3,9 +3,9 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../components/IconButton';
-import { SearchField } from '../../components/SearchField';
-import { SPACING } from '../../theme/tokens';
+import { IconButton } from '../../../components/IconButton';
+import { SearchField } from '../../../components/SearchField';
+import { SPACING } from '../../../theme/tokens';
 
 interface MapSearchBarProps {
   query: string;

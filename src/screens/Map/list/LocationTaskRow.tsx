@@ -1,17 +1,18 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { AppPressable } from '../../components/AppPressable';
-import { AppText } from '../../components/AppText';
-import { Separator } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Switch } from '../../components/Switch';
-import type { LocationTask } from '../../domain/locationTask';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
-import { TONES } from '../../theme/tones';
-import { useStyles } from './LocationTaskRow.styles';
-import { useLocationTaskLabels } from './useLocationTaskLabels';
-import { useMonitoringSwitch } from './useMonitoringSwitch';
+import { StyleSheet, View } from 'react-native';
+import { AppPressable } from '../../../components/AppPressable';
+import { AppText } from '../../../components/AppText';
+import { Separator } from '../../../components/Card';
+import { CardSegment } from '../../../components/CardSegment';
+import { IconTile } from '../../../components/IconTile';
+import { Switch } from '../../../components/Switch';
+import type { LocationTask } from '../../../domain/locationTask';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
+import { SPACING } from '../../../theme/tokens';
+import { TONES } from '../../../theme/tones';
+import { useLocationTaskLabels } from '../useLocationTaskLabels';
+import { useMonitoringSwitch } from '../useMonitoringSwitch';
 
 interface LocationTaskRowProps {
   locationTask: LocationTask;
@@ -26,14 +27,13 @@ export function LocationTaskRow({
   isLast,
   onPress,
 }: LocationTaskRowProps): ReactNode {
-  const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
   const { id, placeName, monitoring } = locationTask;
   const { regionText, statusText } = useLocationTaskLabels(locationTask);
   const setMonitoring = useMonitoringSwitch(id);
 
   return (
-    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       {!isFirst && <Separator isInset={!isNarrow} />}
       <View style={styles.row}>
         <AppPressable
@@ -62,6 +62,19 @@ export function LocationTaskRow({
           onChange={setMonitoring}
         />
       </View>
-    </View>
+    </CardSegment>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.gutter },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    padding: SPACING.md,
+    paddingLeft: SPACING.gutter,
+  },
+  text: { flex: 1, gap: 1 },
+});
