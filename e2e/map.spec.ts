@@ -18,8 +18,8 @@ test('a long press on the map opens the editor with a name for that point', asyn
 test('dragging the pin in the editor moves the place', async ({ page, preview, phone }) => {
   await openEditor(preview, { data: 'sample' });
 
-  // 100 dp to the west is about 190 m, which is nearly due north of the user.
-  await startLongPressDrag(phone.getByRole('button', { name: 'Pin', exact: true }), { x: -100 });
+  // 50 dp to the west is about 190 m, which is nearly due north of the user.
+  await startLongPressDrag(phone.getByRole('button', { name: 'Pin', exact: true }), { x: -50 });
   await page.mouse.up();
   await pressButton(preview, 'Save');
 

@@ -7,11 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Separator } from '../../components/Card';
 import { CardRow, SwitchRow } from '../../components/CardRow';
+import { ROW_TEXT_INSET } from '../../components/CardRow.styles';
 import { InlineNote } from '../../components/InlineNote';
 import { PickerButton } from '../../components/PickerButton';
 import { WeekdayPicker } from '../../components/WeekdayPicker';
 import { addDays } from '../../domain/calendarDate';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { selectToday } from '../../redux/slices/appSlice';
 import { SPACING } from '../../theme/tokens';
 import { validateAlertWindow } from './draftValidation';
@@ -23,6 +25,7 @@ const WHOLE_DAY = { activeStartTime: null, activeEndTime: null };
 export function AlertWindowFields({ draft, onChange }: DraftFieldProps): ReactNode {
   const today = useAppSelector(selectToday);
   const { activeFromDate, activeWeekdays, activeStartTime, activeEndTime } = draft;
+  const textInset = useHasLargeText() ? SPACING.gutter : ROW_TEXT_INSET;
   const errorMessage = validateAlertWindow(draft);
 
   return (
@@ -34,7 +37,7 @@ export function AlertWindowFields({ draft, onChange }: DraftFieldProps): ReactNo
         onChange={isOn => onChange({ activeFromDate: isOn ? addDays(today, 1) : null })}
       />
       {activeFromDate !== null && (
-        <View style={styles.pickers}>
+        <View style={[styles.pickers, { paddingLeft: textInset }]}>
           <PickerButton
             mode="date"
             title="First date"
@@ -52,7 +55,7 @@ export function AlertWindowFields({ draft, onChange }: DraftFieldProps): ReactNo
         onChange={isOn => onChange(isOn ? DEFAULT_HOURS : WHOLE_DAY)}
       />
       {activeStartTime !== null && activeEndTime !== null && (
-        <View style={styles.pickers}>
+        <View style={[styles.pickers, { paddingLeft: textInset }]}>
           <PickerButton
             mode="time"
             title="Start time"
@@ -97,8 +100,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
-    // Aligned with the title of the row above.
-    paddingLeft: 66,
     paddingRight: SPACING.gutter,
     paddingBottom: SPACING.md,
   },

@@ -6,12 +6,13 @@ import type { CircularRegion } from '../../domain/locationTask';
 import { createMapRegion, getCircleZoom } from '../../domain/mapRegion';
 import { useDependencies } from '../../hooks/useDependencies';
 import type { MapViewHandle } from '../../platform/map/MapViewProps';
-import { CHROME_MAX_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { CHROME_MAX_FONT_SCALE } from '../../theme/tokens';
 import { useStyles } from './MiniMap.styles';
 import { useThrottledValue } from './useThrottledValue';
 
 const MAX_HEIGHT = 230;
 const MAX_WINDOW_SHARE = 0.32;
+const HINT_CLEARANCE = 34;
 /** iOS recreates the circle's overlay for each radius. */
 const REDRAW_INTERVAL_MS = 100;
 
@@ -34,7 +35,7 @@ export function MiniMap({ circle, isFilled, onMovePin }: MiniMapProps): ReactNod
     [isFilled, latitude, longitude, radiusM],
   );
   // Whole zoom levels let the circle grow visibly before the map zooms out.
-  const zoom = Math.floor(getCircleZoom(pins[0], height - SPACING.gutter));
+  const zoom = Math.floor(getCircleZoom(pins[0], height - 2 * HINT_CLEARANCE));
   const region = useMemo(
     () => createMapRegion({ latitude, longitude }, zoom),
     [latitude, longitude, zoom],

@@ -43,9 +43,8 @@ export function MoreOptions({ draft, onChange }: DraftFieldProps): ReactNode {
           title="More options"
           // A summary that grew while the options are open would move them under the user's finger.
           subtitle={summary && !isExpanded ? summary : undefined}
-        >
-          <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
-        </CardRow>
+          accessory={<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />}
+        />
       </AppPressable>
       {isExpanded && (
         <>

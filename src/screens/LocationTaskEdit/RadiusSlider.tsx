@@ -8,7 +8,7 @@ import { MAX_RADIUS_M, MIN_RADIUS_M, RELIABLE_RADIUS_M } from '../../domain/loca
 import { formatRadius } from '../../domain/locationTaskFormat';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useTheme } from '../../theme/ThemeProvider';
-import { SPACING } from '../../theme/tokens';
+import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { getNearestStepIndex, RADIUS_STEPS_M } from './radiusSteps';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -89,5 +89,5 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps): ReactNod
 const styles = StyleSheet.create({
   container: { gap: SPACING.md, padding: SPACING.gutter },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
-  slider: { height: 40 },
+  slider: { height: TOUCH_TARGET, marginVertical: -SPACING.xs },
 });
