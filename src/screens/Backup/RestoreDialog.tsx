@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -7,6 +7,7 @@ import { Dialog } from '../../components/Dialog';
 import { ProgressBar } from '../../components/ProgressBar';
 import { countItems, hasItems } from '../../domain/backup/backup';
 import type { RestoreSummary } from '../../domain/backup/restorePlan';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
@@ -65,11 +66,7 @@ export function RestoreDialog({
   const unmonitoredText = describeUnmonitored(summary);
   const isPreview = phase === 'preview' || phase === 'nothingToAdd';
 
-  useEffect(() => {
-    if (!isPreview) {
-      AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-    }
-  }, [isPreview, message, title]);
+  useAnnouncement(isPreview ? null : `${title}. ${message}`);
 
   const renderChoice = (label: string): ReactNode => (
     <>

@@ -6,6 +6,7 @@ import { BackupFailureDialog, UNREADABLE_FILE_TEXT } from '../../components/Back
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme/tokens';
 import { RecoveryConfirmation } from './RecoveryConfirmation';
 import { RetryButton } from './RetryButton';
@@ -25,8 +26,11 @@ const FAILURE_TEXTS = {
 
 export function RecoveryOptions(): ReactNode {
   const { runningAction, failure, selectedBackup, ...recovery } = useRecovery();
+  const isRecovering = runningAction === 'recoverDatabase';
 
-  if (runningAction === 'recoverDatabase') {
+  useAnnouncement(isRecovering ? PROGRESS_LABEL : null);
+
+  if (isRecovering) {
     return (
       <Card isPadded>
         <AppText variant="row">{PROGRESS_LABEL}</AppText>

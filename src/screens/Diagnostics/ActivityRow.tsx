@@ -41,6 +41,7 @@ export function ActivityRow({ entry }: { entry: TransitionLogEntry }): ReactNode
         {...getAppearance(entry)}
         title={locationTask?.placeName ?? ''}
         subtitle={describeLogEntry(entry, uses24HourClock)}
+        minTextWidth={128}
       >
         <AppText variant="secondary" color="textSecondary">
           {formatTime(getLocalTime(entry.occurredAt), uses24HourClock)}

@@ -15,6 +15,7 @@ import { Button } from '../../components/Button';
 import { CardRow } from '../../components/CardRow';
 import { ROW_TEXT_INSET } from '../../components/CardRow.styles';
 import { Icon } from '../../components/Icon';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/tokens';
 import type { CheckId, DiagnosticCheck, Problem } from './DiagnosticCheck';
 import { useFix } from './useFix';
@@ -30,6 +31,11 @@ const ICONS: Record<CheckId, LucideIcon> = {
   regions: Radar,
 };
 
+const RESULT_ICONS: Partial<Record<DiagnosticCheck['result'], ReactNode>> = {
+  passed: <Icon icon={CircleCheck} color="primary" size={22} />,
+  dependent: <Icon icon={CircleAlert} color="onErrorContainer" size={22} />,
+};
+
 export function CheckRow({ check }: { check: DiagnosticCheck }): ReactNode {
   const { id, title, statusText, result, problem } = check;
   if (problem) {
@@ -37,16 +43,19 @@ export function CheckRow({ check }: { check: DiagnosticCheck }): ReactNode {
   }
   return (
     <View accessible>
-      <CardRow icon={ICONS[id]} title={title} subtitle={statusText}>
-        {result === 'passed' && <Icon icon={CircleCheck} color="primary" size={22} />}
-        {result === 'dependent' && <Icon icon={CircleAlert} color="onErrorContainer" size={22} />}
-      </CardRow>
+      <CardRow
+        icon={ICONS[id]}
+        title={title}
+        subtitle={statusText}
+        accessory={RESULT_ICONS[result]}
+      />
     </View>
   );
 }
 
 function ProblemRow({ check, problem }: { check: DiagnosticCheck; problem: Problem }): ReactNode {
   const { instruction, ...buttonProps } = useFix(problem);
+  const textInset = useHasLargeText() ? SPACING.gutter : ROW_TEXT_INSET;
   const hasFailed = check.result === 'failed';
   return (
     <>
@@ -64,10 +73,9 @@ function ProblemRow({ check, problem }: { check: DiagnosticCheck; problem: Probl
       </CardRow>
       {instruction !== undefined && (
         <AppText
-          aria-live="polite"
           variant="secondary"
           color="textSecondary"
-          style={styles.instruction}
+          style={[styles.instruction, { marginLeft: textInset }]}
         >
           {instruction}
         </AppText>
@@ -78,7 +86,6 @@ function ProblemRow({ check, problem }: { check: DiagnosticCheck; problem: Probl
 
 const styles = StyleSheet.create({
   instruction: {
-    marginLeft: ROW_TEXT_INSET,
     marginRight: SPACING.gutter,
     marginBottom: SPACING.md,
   },

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   buildLocationTask,
   buildSchedule,
@@ -163,6 +164,17 @@ describe('test alert', () => {
     await pressButton('Send a test alert');
 
     expect(screen.getByText(/^Test alert sent/)).toBeOnTheScreen();
+  });
+
+  test('is confirmed to a screen reader', async () => {
+    await renderDiagnostics();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await pressButton('Send a test alert');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/^Test alert sent/),
+    );
   });
 
   test('explains a blocked channel', async () => {

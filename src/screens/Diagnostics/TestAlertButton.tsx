@@ -4,10 +4,16 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { NotificationBanner } from '../../components/NotificationBanner';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTestAlert } from '../../hooks/useTestAlert';
+
+const SENT_TEXT =
+  'Test alert sent. If you heard nothing, check your phone’s volume, silent mode and Do Not Disturb.';
 
 export function TestAlertButton(): ReactNode {
   const { result, sendTestAlert } = useTestAlert();
+  useAnnouncement(result === 'posted' ? SENT_TEXT : null);
+
   return (
     <>
       <Button
@@ -18,14 +24,8 @@ export function TestAlertButton(): ReactNode {
         onPress={sendTestAlert}
       />
       {result === 'posted' && (
-        <AppText
-          aria-live="polite"
-          variant="secondary"
-          color="textSecondary"
-          style={styles.feedback}
-        >
-          Test alert sent. If you heard nothing, check your phone’s volume, silent mode and Do Not
-          Disturb.
+        <AppText variant="secondary" color="textSecondary" style={styles.feedback}>
+          {SENT_TEXT}
         </AppText>
       )}
       {result && <NotificationBanner />}

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { showErrorToast } from '../../components/ErrorToast';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useSystemSettings } from '../../hooks/useSystemSettings';
 import { useCommit } from '../../hooks/useCommit';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useSystemSettings } from '../../hooks/useSystemSettings';
 import { retryRegistrations } from '../../redux/thunks/diagnosticsThunks';
 import { requestPermission } from '../../redux/thunks/monitoringThunks';
 import type { Problem } from './DiagnosticCheck';
+
+const BLOCKED_PROMPT_TEXT = 'Your phone won’t ask again. Allow them in its settings.';
 
 interface FixAction {
   label: string;
@@ -26,6 +29,8 @@ export function useFix({ fix, instruction }: Problem): FixAction {
   // Only a request reveals that the system no longer prompts.
   const [isPromptBlocked, setIsPromptBlocked] = useState(false);
   const isBusy = runningAction !== null;
+
+  useAnnouncement(isPromptBlocked ? BLOCKED_PROMPT_TEXT : null);
 
   async function showPrompt(): Promise<void> {
     setIsPromptBlocked((await dispatch(requestPermission('notifications'))) === 'blocked');
@@ -57,7 +62,7 @@ export function useFix({ fix, instruction }: Problem): FixAction {
       return isPromptBlocked || failure
         ? {
             label: 'Open settings',
-            instruction: 'Your phone won’t ask again. Allow them in its settings.',
+            instruction: BLOCKED_PROMPT_TEXT,
             onPress: () => openSystemSettings('notifications'),
           }
         : { label: 'Turn on', isBusy, onPress: () => runAction('showPrompt', showPrompt) };

@@ -1,15 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { IconIllustration, MarkIllustration } from '../../components/Illustration';
 import { TitleBar } from '../../components/TitleBar';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useSystemSettings } from '../../hooks/useSystemSettings';
 import type { RootScreenProps } from '../../navigation/routes';
-import { SPACING } from '../../theme/tokens';
+import { CHROME_MAX_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { useStyles } from './PermissionsScreen.styles';
 import { PERMISSION_STEPS } from './permissionSteps';
 import { STEP_ROWS, StepChecklist } from './StepChecklist';
@@ -18,11 +20,17 @@ import { usePermissionFlow } from './usePermissionFlow';
 export function PermissionsScreen({ navigation }: RootScreenProps<'Permissions'>): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const openSystemSettings = useSystemSettings();
   const { missingPermissions, permission, phase, title, message, isPrompting, showPrompt } =
     usePermissionFlow();
   const isComplete = missingPermissions.length === 0;
   const isRefused = phase !== 'explanation';
+  const illustration = isRefused ? (
+    <IconIllustration icon={STEP_ROWS[permission].icon} tone="warning" />
+  ) : (
+    <MarkIllustration />
+  );
   const settingsAction = {
     label: 'Open settings',
     onPress: () => openSystemSettings(permission === 'notifications' ? 'notifications' : 'app'),
@@ -35,10 +43,7 @@ export function PermissionsScreen({ navigation }: RootScreenProps<'Permissions'>
   }, [isComplete, navigation]);
 
   // A screen reader's focus stays on the button while the step changes.
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`),
-    [message, title],
-  );
+  useAnnouncement(isComplete ? null : `${title}. ${message}`);
 
   return (
     <>
@@ -55,14 +60,20 @@ export function PermissionsScreen({ navigation }: RootScreenProps<'Permissions'>
           />
         }
       />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {isRefused ? (
-          <IconIllustration icon={STEP_ROWS[permission].icon} tone="warning" />
-        ) : (
-          <MarkIllustration />
-        )}
+      <ScrollView
+        // Each step starts at the top.
+        key={title}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {!hasLargeText && illustration}
         <View style={styles.explanation}>
-          <AppText role="heading" variant="headline" style={styles.centeredText}>
+          <AppText
+            role="heading"
+            variant="headline"
+            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+            style={styles.centeredText}
+          >
             {title}
           </AppText>
           <AppText color="textSecondary" style={styles.centeredText}>

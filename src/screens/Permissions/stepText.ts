@@ -4,7 +4,7 @@ import type { Permission } from '../../platform/permissions/PermissionService';
 type PlatformName = DeviceInfo['platform'];
 
 /** `preciseLocation` is the first step when only approximate location is granted. */
-export type StepTopic = Permission | 'preciseLocation';
+type StepTopic = Permission | 'preciseLocation';
 export type StepPhase = 'explanation' | 'denied' | 'blocked';
 
 interface TopicText {
