@@ -49,6 +49,20 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   scrim: '#000000A6',
 };
 
+/** The green surfaces of the dark theme clash with every accent but emerald. */
+const NEUTRAL_DARK_COLORS: typeof LIGHT_COLORS = {
+  ...DARK_COLORS,
+  background: '#0F0F11',
+  surface: '#202023',
+  surfaceVariant: '#2B2B30',
+  textSecondary: '#A5A5AD',
+  separator: '#303035',
+  outline: '#7A7A82',
+  inverseSurface: '#39393F',
+  headerButton: '#202023',
+  floatingBorder: '#44444B',
+};
+
 interface AccentColors {
   header: string;
   primary: string;
@@ -98,10 +112,11 @@ export type Palette = typeof LIGHT_COLORS &
 export function createPalette(colorScheme: ColorScheme, accent: Accent): Palette {
   const definition = ACCENT_DEFINITIONS[accent];
   const isLight = colorScheme === 'light';
+  const darkColors = accent === 'emerald' ? DARK_COLORS : NEUTRAL_DARK_COLORS;
   return {
-    ...(isLight ? LIGHT_COLORS : DARK_COLORS),
+    ...(isLight ? LIGHT_COLORS : darkColors),
     ...definition[colorScheme],
-    onPrimary: isLight ? LIGHT_COLORS.surface : DARK_COLORS.background,
+    onPrimary: isLight ? LIGHT_COLORS.surface : darkColors.background,
     inversePrimary: definition.inversePrimary,
   };
 }
