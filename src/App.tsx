@@ -7,7 +7,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { ErrorToastHost } from './components/ErrorToast';
+import { ErrorToastHost } from './components/feedback/ErrorToast';
 import { useIncomingLinks, useOpenApp, useRefreshTimer } from './hooks/useAppLifecycle';
 import { useAppSelector } from './hooks/useAppStore';
 import { DependenciesContext, useDependencies } from './hooks/useDependencies';

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { showErrorToast } from '../components/ErrorToast';
+import { showErrorToast } from '../components/feedback/ErrorToast';
 import type { AppThunk } from '../redux/store';
 import { logError } from '../utils/errors';
 import { useAppDispatch } from './useAppStore';

@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { ConfirmDialog } from '../components/ConfirmDialog';
+import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
 import { requestReminderPermission } from '../redux/thunks/reminderThunks';
 import { logError } from '../utils/errors';
 import { useAppDispatch } from './useAppStore';

@@ -1,4 +1,4 @@
-import { showErrorToast } from '../components/ErrorToast';
+import { showErrorToast } from '../components/feedback/ErrorToast';
 import type { SystemSettingsPage } from '../platform/permissions/PermissionService';
 import { logError } from '../utils/errors';
 import { useDependencies } from './useDependencies';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { showErrorToast } from '../components/ErrorToast';
-import { MONITORING_MESSAGES } from '../components/monitoringMessages';
+import { showErrorToast } from '../components/feedback/ErrorToast';
+import { MONITORING_MESSAGES } from '../components/feedback/monitoringMessages';
 import { postTestAlert, type TestAlertResult } from '../redux/thunks/settingsThunks';
 import { logError } from '../utils/errors';
 import { useAppDispatch } from './useAppStore';

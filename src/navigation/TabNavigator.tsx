@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { UndoBar } from '../components/UndoBar';
+import { UndoBar } from '../components/feedback/UndoBar';
 import { ListScreen } from '../screens/List/ListScreen';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { ScheduleListScreen } from '../screens/ScheduleList/ScheduleListScreen';

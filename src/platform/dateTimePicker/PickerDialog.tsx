@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { Button } from '../../components/controls/Button';
+import { Dialog } from '../../components/dialogs/Dialog';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 
 interface PickerDialogProps extends Pick<DateTimePickerProps, 'title' | 'onConfirm' | 'onCancel'> {

@@ -3,9 +3,9 @@ import Globe from 'lucide-react-native/icons/globe';
 import Plane from 'lucide-react-native/icons/plane';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
-import { RowGroup } from '../../components/Card';
-import { CardRow } from '../../components/CardRow';
-import { Section } from '../../components/Section';
+import { RowGroup } from '../../components/cards/Card';
+import { CardRow } from '../../components/cards/CardRow';
+import { Section } from '../../components/cards/Section';
 import { useDependencies } from '../../hooks/useDependencies';
 import { LibraryList } from './LibraryList';
 

@@ -3,9 +3,9 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { RowGroup } from '../../components/Card';
-import { CardRow } from '../../components/CardRow';
-import { Section } from '../../components/Section';
+import { RowGroup } from '../../components/cards/Card';
+import { CardRow } from '../../components/cards/CardRow';
+import { Section } from '../../components/cards/Section';
 import { useDependencies } from '../../hooks/useDependencies';
 
 const MAP_PROVIDERS = { android: 'Google', ios: 'Apple' };

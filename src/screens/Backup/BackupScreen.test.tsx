@@ -16,7 +16,7 @@ import {
   type DeviceOptions,
 } from '../../../test/fakeDevice';
 import { launchApp, openTab, performAction, pressButton } from '../../../test/renderApp';
-import { MONITORING_MESSAGES } from '../../components/monitoringMessages';
+import { MONITORING_MESSAGES } from '../../components/feedback/monitoringMessages';
 import type { Backup } from '../../domain/backup/backup';
 import { DAY_MS } from '../../domain/duration';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { ProgressBar } from '../../components/ProgressBar';
+import { Button } from '../../components/controls/Button';
+import { Dialog } from '../../components/dialogs/Dialog';
+import { Banner } from '../../components/feedback/Banner';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { countItems, hasItems } from '../../domain/backup/backup';
 import type { RestoreSummary } from '../../domain/backup/restorePlan';
 import { useAnnouncement } from '../../hooks/useAnnouncement';

@@ -1,8 +1,8 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { RowGroup } from '../../components/Card';
-import { CardRow, LinkRow } from '../../components/CardRow';
+import { RowGroup } from '../../components/cards/Card';
+import { CardRow, LinkRow } from '../../components/cards/CardRow';
 import { formatItemCounts } from '../../domain/backup/backupLabels';
 import type { Snapshot } from '../../domain/backup/snapshot';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -1,4 +1,4 @@
-import { UNREADABLE_FILE_TEXT } from '../../components/BackupFailureDialog';
+import { UNREADABLE_FILE_TEXT } from '../../components/dialogs/BackupFailureDialog';
 import { MAX_SNAPSHOT_COUNT } from '../../domain/backup/snapshot';
 
 export const FOOTNOTES = {

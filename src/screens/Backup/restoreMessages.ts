@@ -1,4 +1,4 @@
-import type { BannerText } from '../../components/Banner';
+import type { BannerText } from '../../components/feedback/Banner';
 import { hasItems } from '../../domain/backup/backup';
 import { formatItemCounts } from '../../domain/backup/backupLabels';
 import type { RestoreSummary, UnmonitoredCounts } from '../../domain/backup/restorePlan';

@@ -5,7 +5,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { IconIllustration } from '../../components/Illustration';
 import type { DatabaseFailure } from '../../db/databaseFailure';
 import { useStyles } from './DatabaseErrorScreen.styles';

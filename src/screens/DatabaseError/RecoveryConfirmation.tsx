@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { countItems, hasItems, type Backup } from '../../domain/backup/backup';
 import { formatItemCounts } from '../../domain/backup/backupLabels';
 

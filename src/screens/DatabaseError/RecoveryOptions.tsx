@@ -2,10 +2,13 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { BackupFailureDialog, UNREADABLE_FILE_TEXT } from '../../components/BackupFailureDialog';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ProgressBar } from '../../components/ProgressBar';
+import { Card } from '../../components/cards/Card';
+import { Button } from '../../components/controls/Button';
+import {
+  BackupFailureDialog,
+  UNREADABLE_FILE_TEXT,
+} from '../../components/dialogs/BackupFailureDialog';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme/tokens';
 import { RecoveryConfirmation } from './RecoveryConfirmation';

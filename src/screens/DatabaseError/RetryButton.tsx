@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button, type ButtonProps } from '../../components/Button';
-import { showErrorToast } from '../../components/ErrorToast';
+import { Button, type ButtonProps } from '../../components/controls/Button';
+import { showErrorToast } from '../../components/feedback/ErrorToast';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { selectDatabaseFailure } from '../../redux/slices/appSlice';

@@ -1,9 +1,9 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { CardRow } from '../../components/CardRow';
+import { Card } from '../../components/cards/Card';
+import { CardRow } from '../../components/cards/CardRow';
+import { Button } from '../../components/controls/Button';
 import { countItems, type Backup } from '../../domain/backup/backup';
 import { formatBackupTime, formatItemCounts } from '../../domain/backup/backupLabels';
 import { getLocalDate } from '../../domain/localTime';

@@ -1,8 +1,8 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
+import { RowGroup } from '../../components/cards/Card';
+import { Button } from '../../components/controls/Button';
 import { formatRelativeDate } from '../../domain/dateFormat';
 import type { TransitionLogEntry } from '../../domain/transitionLog';
 import { useAppSelector } from '../../hooks/useAppStore';

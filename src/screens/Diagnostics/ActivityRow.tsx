@@ -7,7 +7,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { CardRow } from '../../components/CardRow';
+import { CardRow } from '../../components/cards/CardRow';
 import { formatTime } from '../../domain/dateFormat';
 import { getLocalTime } from '../../domain/localTime';
 import type { TransitionLogEntry } from '../../domain/transitionLog';

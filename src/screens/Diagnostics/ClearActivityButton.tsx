@@ -1,7 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Button } from '../../components/controls/Button';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { useCommit } from '../../hooks/useCommit';
 import { clearTransitionLog } from '../../redux/thunks/transitionThunks';
 

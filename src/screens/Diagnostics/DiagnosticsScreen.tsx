@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { RowGroup } from '../../components/Card';
-import { PageLayout } from '../../components/PageLayout';
+import { RowGroup } from '../../components/cards/Card';
+import { Banner } from '../../components/feedback/Banner';
+import { PageLayout } from '../../components/layout/PageLayout';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { syncChanges } from '../../redux/thunks/syncThunks';
 import { useTheme } from '../../theme/ThemeProvider';

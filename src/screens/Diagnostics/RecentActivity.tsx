@@ -1,9 +1,9 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
-import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
-import { CardRow } from '../../components/CardRow';
-import { Section } from '../../components/Section';
+import { Card } from '../../components/cards/Card';
+import { CardRow } from '../../components/cards/CardRow';
+import { Section } from '../../components/cards/Section';
+import { Banner } from '../../components/feedback/Banner';
 import { DAY_MS } from '../../domain/duration';
 import { MAX_LOG_AGE_MS, MAX_LOG_ENTRY_COUNT } from '../../domain/transitionLog';
 import { ActivityList } from './ActivityList';

@@ -2,8 +2,8 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { NotificationBanner } from '../../components/NotificationBanner';
+import { Button } from '../../components/controls/Button';
+import { NotificationBanner } from '../../components/feedback/NotificationBanner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTestAlert } from '../../hooks/useTestAlert';
 

@@ -1,4 +1,4 @@
-import { MONITORING_MESSAGES } from '../../components/monitoringMessages';
+import { MONITORING_MESSAGES } from '../../components/feedback/monitoringMessages';
 import {
   listBlockingConditions,
   type AlertConditions,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { showErrorToast } from '../../components/ErrorToast';
+import { showErrorToast } from '../../components/feedback/ErrorToast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useCommit } from '../../hooks/useCommit';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { MonitoringBanner } from '../../components/MonitoringBanner';
+import { MonitoringBanner } from '../../components/feedback/MonitoringBanner';
 import { useAppSelector } from '../../hooks/useAppStore';
 import {
   selectDoneCount,
@@ -12,8 +12,8 @@ import { SPACING } from '../../theme/tokens';
 import { LiftedRow } from './drag/LiftedRow';
 import type { ListRef } from './drag/listGeometry';
 import { useTaskDrag } from './drag/useTaskDrag';
-import { buildListItems } from './listItems';
 import { AllDoneState, NoTasksState } from './ListEmptyStates';
+import { buildListItems } from './listItems';
 import { TaskList } from './TaskList';
 import { useDonePageLoader } from './useDonePageLoader';
 import { useTaskToggles } from './useTaskToggles';

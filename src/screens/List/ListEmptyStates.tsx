@@ -4,8 +4,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { IconIllustration, MarkIllustration } from '../../components/Illustration';
 
 export function NoTasksState(): ReactNode {

@@ -1,7 +1,7 @@
 import { FlashList, useLayoutState, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { UNDO_BAR_MAX_HEIGHT } from '../../components/UndoBar.styles';
+import { UNDO_BAR_MAX_HEIGHT } from '../../components/feedback/UndoBar.styles';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { RADII, SPACING } from '../../theme/tokens';
 import { DoneHeader } from './DoneHeader';

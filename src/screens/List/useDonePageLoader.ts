@@ -1,4 +1,4 @@
-import { showErrorToast } from '../../components/ErrorToast';
+import { showErrorToast } from '../../components/feedback/ErrorToast';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { loadDonePage } from '../../redux/thunks/taskThunks';
 import { logError } from '../../utils/errors';

@@ -1,9 +1,9 @@
 import { CommonActions, StackActions, type NavigationAction } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
-import { Card, Separator } from '../../components/Card';
-import { CardRow } from '../../components/CardRow';
-import { EditorLayout } from '../../components/EditorLayout';
+import { Card, Separator } from '../../components/cards/Card';
+import { CardRow } from '../../components/cards/CardRow';
+import { EditorLayout } from '../../components/layout/EditorLayout';
 import { MAX_MONITORED_COUNT } from '../../domain/locationTask';
 import { formatCoordinates } from '../../domain/locationTaskFormat';
 import { isPermissionRefusal } from '../../domain/monitoringStatus';

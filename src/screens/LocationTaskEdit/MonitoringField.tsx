@@ -1,10 +1,10 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { Card } from '../../components/Card';
-import { SwitchRow } from '../../components/CardRow';
-import { CauseBanner } from '../../components/MonitoringBanner';
-import { MONITORING_MESSAGES } from '../../components/monitoringMessages';
+import { Card } from '../../components/cards/Card';
+import { SwitchRow } from '../../components/cards/CardRow';
+import { CauseBanner } from '../../components/feedback/MonitoringBanner';
+import { MONITORING_MESSAGES } from '../../components/feedback/monitoringMessages';
 import { MAX_MONITORED_COUNT } from '../../domain/locationTask';
 
 interface MonitoringFieldProps {

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { InlineNote } from '../../components/InlineNote';
+import { InlineNote } from '../../components/feedback/InlineNote';
 import { MAX_RADIUS_M, MIN_RADIUS_M, RELIABLE_RADIUS_M } from '../../domain/locationTask';
 import { formatRadius } from '../../domain/locationTaskFormat';
 import { useDependencies } from '../../hooks/useDependencies';

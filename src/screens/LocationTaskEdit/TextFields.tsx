@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { Section } from '../../components/Section';
-import { TextField } from '../../components/TextField';
+import { Card } from '../../components/cards/Card';
+import { Section } from '../../components/cards/Section';
+import { TextField } from '../../components/fields/TextField';
 import { DETAILS_RULE, PLACE_NAME_RULE } from '../../domain/textLimits';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';

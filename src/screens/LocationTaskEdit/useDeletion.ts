@@ -1,4 +1,4 @@
-import type { EditorDeletion } from '../../components/EditorLayout';
+import type { EditorDeletion } from '../../components/layout/EditorLayout';
 import type { LocationTask } from '../../domain/locationTask';
 import { formatNumber } from '../../domain/numberFormat';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';

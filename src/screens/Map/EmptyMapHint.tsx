@@ -1,8 +1,8 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { CardRow } from '../../components/CardRow';
+import { Card } from '../../components/cards/Card';
+import { CardRow } from '../../components/cards/CardRow';
 import { SPACING } from '../../theme/tokens';
 
 export function EmptyMapHint(): ReactNode {

@@ -1,7 +1,7 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
-import { MonitoringBanner, SettingsBanner } from '../../components/MonitoringBanner';
-import type { MonitoringMessage } from '../../components/monitoringMessages';
+import { MonitoringBanner, SettingsBanner } from '../../components/feedback/MonitoringBanner';
+import type { MonitoringMessage } from '../../components/feedback/monitoringMessages';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectRefusedMonitoring } from '../../redux/slices/locationTasksSlice';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/controls/IconButton';
 import { createMapRegion, getRegionCenter } from '../../domain/mapRegion';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { checkPosition } from '../../redux/thunks/syncThunks';

@@ -1,4 +1,4 @@
-import { MONITORING_MESSAGES } from '../../components/monitoringMessages';
+import { MONITORING_MESSAGES } from '../../components/feedback/monitoringMessages';
 import { getNextActiveMs } from '../../domain/alertWindow';
 import { formatInstant } from '../../domain/dateFormat';
 import { getLocalDate } from '../../domain/localTime';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { AccessibilityInfo } from 'react-native';
-import { MONITORING_MESSAGES } from '../../components/monitoringMessages';
+import { MONITORING_MESSAGES } from '../../components/feedback/monitoringMessages';
 import { isPermissionRefusal } from '../../domain/monitoringStatus';
 import { useCommit } from '../../hooks/useCommit';
 import { editLocationTask } from '../../redux/thunks/locationTaskThunks';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Choice } from '../../components/Choice';
-import { ChoiceGrid } from '../../components/ChoiceGrid';
+import { Choice } from '../../components/controls/Choice';
+import { ChoiceGrid } from '../../components/controls/ChoiceGrid';
 import { formatShortMonth, MONTH_NAMES } from '../../domain/dateFormat';
 import { LAST_DAY_OF_MONTH } from '../../domain/schedule';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Card, Separator } from '../../components/Card';
-import { EditorLayout, type EditorDeletion } from '../../components/EditorLayout';
-import { ReminderAccessBanner } from '../../components/ReminderAccessBanner';
-import { Section } from '../../components/Section';
-import { TitleNoteCard } from '../../components/TitleNoteCard';
+import { Card, Separator } from '../../components/cards/Card';
+import { Section } from '../../components/cards/Section';
+import { ReminderAccessBanner } from '../../components/feedback/ReminderAccessBanner';
+import { TitleNoteCard } from '../../components/fields/TitleNoteCard';
+import { EditorLayout, type EditorDeletion } from '../../components/layout/EditorLayout';
 import { NOTE_RULE, TITLE_RULE, validateText } from '../../domain/textLimits';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useDraft } from '../../hooks/useDraft';

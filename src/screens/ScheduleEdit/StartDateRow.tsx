@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { CardRow } from '../../components/CardRow';
-import { PickerButton } from '../../components/PickerButton';
+import { CardRow } from '../../components/cards/CardRow';
+import { PickerButton } from '../../components/controls/PickerButton';
 import type { RecurrenceRule } from '../../domain/schedule';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectToday } from '../../redux/slices/appSlice';

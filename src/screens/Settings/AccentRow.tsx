@@ -1,8 +1,8 @@
 import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppPressable } from '../../components/AppPressable';
-import { CardRow } from '../../components/CardRow';
+import { CardRow } from '../../components/cards/CardRow';
+import { AppPressable } from '../../components/controls/AppPressable';
 import { ACCENTS, type Accent } from '../../domain/settings';
 import { useDependencies } from '../../hooks/useDependencies';
 import { getAccentSwatch } from '../../theme/palette';

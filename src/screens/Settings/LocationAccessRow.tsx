@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { CardRow } from '../../components/CardRow';
+import { CardRow } from '../../components/cards/CardRow';
+import { Button } from '../../components/controls/Button';
 import type { AlertConditions } from '../../domain/alertConditions';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useDependencies } from '../../hooks/useDependencies';

@@ -1,7 +1,7 @@
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState, type ReactNode } from 'react';
-import { LinkRow } from '../../components/CardRow';
-import { OptionDialog } from '../../components/OptionDialog';
+import { LinkRow } from '../../components/cards/CardRow';
+import { OptionDialog } from '../../components/dialogs/OptionDialog';
 import { THEME_MODES, type ThemeMode } from '../../domain/settings';
 
 const LABELS: Record<ThemeMode, string> = { system: 'System', light: 'Light', dark: 'Dark' };

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RowGroup } from '../../components/Card';
-import { NotificationBanner } from '../../components/NotificationBanner';
-import { PageLayout } from '../../components/PageLayout';
-import { Section } from '../../components/Section';
+import { RowGroup } from '../../components/cards/Card';
+import { Section } from '../../components/cards/Section';
+import { NotificationBanner } from '../../components/feedback/NotificationBanner';
+import { PageLayout } from '../../components/layout/PageLayout';
 import { SOUND_IDS, type SoundId } from '../../domain/settings';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCommit } from '../../hooks/useCommit';

@@ -1,11 +1,11 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Separator } from '../../components/Card';
-import { LinkRow } from '../../components/CardRow';
-import { Choice } from '../../components/Choice';
-import { ReminderAccessBanner } from '../../components/ReminderAccessBanner';
-import { Section } from '../../components/Section';
+import { Card, Separator } from '../../components/cards/Card';
+import { LinkRow } from '../../components/cards/CardRow';
+import { Section } from '../../components/cards/Section';
+import { Choice } from '../../components/controls/Choice';
+import { ReminderAccessBanner } from '../../components/feedback/ReminderAccessBanner';
 import { formatLongDate } from '../../domain/dateFormat';
 import type { Task, TaskDraft } from '../../domain/task';
 import { useAppSelector } from '../../hooks/useAppStore';

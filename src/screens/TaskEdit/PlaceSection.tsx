@@ -1,10 +1,10 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
-import { Card } from '../../components/Card';
-import { CardRow, LinkRow } from '../../components/CardRow';
-import { OptionDialog, type Option } from '../../components/OptionDialog';
-import { Section } from '../../components/Section';
+import { Card } from '../../components/cards/Card';
+import { CardRow, LinkRow } from '../../components/cards/CardRow';
+import { Section } from '../../components/cards/Section';
+import { OptionDialog, type Option } from '../../components/dialogs/OptionDialog';
 import type { LocationTask } from '../../domain/locationTask';
 import { sortByPlaceName } from '../../domain/locationTaskOrder';
 import { formatNumber } from '../../domain/numberFormat';

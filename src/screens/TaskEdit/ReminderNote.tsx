@@ -2,7 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { InlineNote } from '../../components/InlineNote';
+import { InlineNote } from '../../components/feedback/InlineNote';
 import { formatInstant } from '../../domain/dateFormat';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectToday } from '../../redux/slices/appSlice';

@@ -1,9 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { Separator } from '../../components/Card';
-import { CardRow, SwitchRow } from '../../components/CardRow';
-import { PickerButton } from '../../components/PickerButton';
+import { Separator } from '../../components/cards/Card';
+import { CardRow, SwitchRow } from '../../components/cards/CardRow';
+import { PickerButton } from '../../components/controls/PickerButton';
 import type { Task } from '../../domain/task';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useReminderAccess } from '../../hooks/useReminderAccess';

@@ -1,8 +1,8 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { Card } from '../../components/Card';
-import { CardRow } from '../../components/CardRow';
-import { Section } from '../../components/Section';
+import { Card } from '../../components/cards/Card';
+import { CardRow } from '../../components/cards/CardRow';
+import { Section } from '../../components/cards/Section';
 import { describeRule } from '../../domain/recurrenceSummary';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectSchedule } from '../../redux/slices/schedulesSlice';

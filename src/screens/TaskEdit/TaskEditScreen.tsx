@@ -1,7 +1,7 @@
 import { StackActions, type NavigationAction } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { EditorLayout } from '../../components/EditorLayout';
-import { TitleNoteCard } from '../../components/TitleNoteCard';
+import { TitleNoteCard } from '../../components/fields/TitleNoteCard';
+import { EditorLayout } from '../../components/layout/EditorLayout';
 import { isPermissionRefusal } from '../../domain/monitoringStatus';
 import type { TaskDraft } from '../../domain/task';
 import { TITLE_RULE, validateText } from '../../domain/textLimits';

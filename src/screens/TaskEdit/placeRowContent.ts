@@ -1,4 +1,4 @@
-import { MONITORING_MESSAGES } from '../../components/monitoringMessages';
+import { MONITORING_MESSAGES } from '../../components/feedback/monitoringMessages';
 import { MAX_MONITORED_COUNT } from '../../domain/locationTask';
 import { canAlert, isMonitoringFailure } from '../../domain/monitoringStatus';
 import type { Task } from '../../domain/task';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Checkmark } from '../../../components/Checkmark';
-import { Dialog } from '../../../components/Dialog';
+import { Button } from '../../../components/controls/Button';
+import { Checkmark } from '../../../components/controls/Checkmark';
+import { Dialog } from '../../../components/dialogs/Dialog';
+import { Banner } from '../../../components/feedback/Banner';
 import { formatCount, formatNumber } from '../../../domain/numberFormat';
 import {
   MAX_PASTED_LINE_COUNT,

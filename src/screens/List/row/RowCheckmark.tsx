@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Checkmark } from '../../../components/Checkmark';
+import { Checkmark } from '../../../components/controls/Checkmark';
 import { TEXT_VARIANTS } from '../../../theme/tokens';
 import { useStyles } from './TaskRow.styles';
 

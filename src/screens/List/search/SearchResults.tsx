@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { IconIllustration } from '../../../components/Illustration';
 import { formatCount } from '../../../domain/numberFormat';
 import { SEARCH_RESULT_LIMIT } from '../../../domain/task';

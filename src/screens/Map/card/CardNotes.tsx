@@ -4,10 +4,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
+import { AppPressable } from '../../../components/controls/AppPressable';
+import { InlineNote } from '../../../components/feedback/InlineNote';
 import { Icon } from '../../../components/Icon';
-import { InlineNote } from '../../../components/InlineNote';
 import type { StatusText } from '../statusText';
 
 interface CardNotesProps {

@@ -6,20 +6,20 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
+import { Card } from '../../../components/cards/Card';
+import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Switch } from '../../../components/controls/Switch';
 import { IconTile } from '../../../components/IconTile';
-import { Switch } from '../../../components/Switch';
 import type { LocationTask } from '../../../domain/locationTask';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { CHROME_MAX_FONT_SCALE, DURATIONS_MS, TOUCH_TARGET } from '../../../theme/tokens';
+import { useLocationTaskLabels } from '../useLocationTaskLabels';
+import { useMonitoringSwitch } from '../useMonitoringSwitch';
 import { CardNotes } from './CardNotes';
 import { CardTasks } from './CardTasks';
 import { useStyles } from './LocationTaskCard.styles';
-import { useLocationTaskLabels } from '../useLocationTaskLabels';
-import { useMonitoringSwitch } from '../useMonitoringSwitch';
 
 interface LocationTaskCardProps {
   locationTask: LocationTask;

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/Banner';
-import { EmptyState } from '../../../components/EmptyState';
+import { SectionLabel } from '../../../components/cards/Section';
+import { Banner } from '../../../components/feedback/Banner';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { MarkIllustration } from '../../../components/Illustration';
-import { SectionLabel } from '../../../components/Section';
 import type { LocationTask } from '../../../domain/locationTask';
 import { sortByPlaceName } from '../../../domain/locationTaskOrder';
 import { formatCount } from '../../../domain/numberFormat';
@@ -13,8 +13,8 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import type { MapAvailability } from '../../../platform/deviceInfo/DeviceInfo';
 import { selectLocationTasks } from '../../../redux/slices/locationTasksSlice';
 import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
-import { LocationTaskRow } from './LocationTaskRow';
 import type { MapPadding } from '../MapOverlay';
+import { LocationTaskRow } from './LocationTaskRow';
 
 const ADD_BUTTON_CLEARANCE = TOUCH_TARGET + SPACING.xxl;
 

@@ -1,12 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
-import { Separator } from '../../../components/Card';
-import { CardSegment } from '../../../components/CardSegment';
+import { Separator } from '../../../components/cards/Card';
+import { CardSegment } from '../../../components/cards/CardSegment';
+import { AppPressable } from '../../../components/controls/AppPressable';
+import { Switch } from '../../../components/controls/Switch';
 import { IconTile } from '../../../components/IconTile';
-import { Switch } from '../../../components/Switch';
 import type { LocationTask } from '../../../domain/locationTask';
 import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { SPACING } from '../../../theme/tokens';

@@ -4,7 +4,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Search from 'lucide-react-native/icons/search';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactNode } from 'react';
-import { CardRow, LinkRow } from '../../../components/CardRow';
+import { CardRow, LinkRow } from '../../../components/cards/CardRow';
 import type { GeoPoint } from '../../../domain/geo';
 import { STREET_ZOOM } from '../../../domain/mapRegion';
 import { SearchMessage } from './SearchMessage';

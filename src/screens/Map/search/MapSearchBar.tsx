@@ -3,8 +3,8 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../../components/IconButton';
-import { SearchField } from '../../../components/SearchField';
+import { IconButton } from '../../../components/controls/IconButton';
+import { SearchField } from '../../../components/fields/SearchField';
 import { SPACING } from '../../../theme/tokens';
 
 interface MapSearchBarProps {

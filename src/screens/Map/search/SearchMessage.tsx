@@ -5,7 +5,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { CardRow } from '../../../components/CardRow';
+import { CardRow } from '../../../components/cards/CardRow';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { QueryProblem } from './searchQuery';
 
