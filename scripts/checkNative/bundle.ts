@@ -2,7 +2,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { runCommand, runReactNativeCli } from './commands';
 
-const MAX_BYTECODE_BYTES = 4_500_000;
+export const MAX_BYTECODE_BYTES = 4_500_000;
 
 const HERMESC_PATHS: Record<string, string> = {
   darwin: 'osx-bin/hermesc',
