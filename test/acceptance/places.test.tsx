@@ -21,8 +21,8 @@ import {
 const MONITORED = { locationTasks: [buildLocationTask()], position: OUTSIDE_POSITION };
 const UNMONITORED = buildLocationTask({ monitoring: false });
 
-describe('4. a place reminder saved with a radius of 300 m', () => {
-  async function savePlaceReminder() {
+describe('4. a location task saved with a radius of 300 m', () => {
+  async function saveLocationTask() {
     await renderMap({ position: OUTSIDE_POSITION });
     await longPressMap(POST_OFFICE_POINT);
     await setRadius(300);
@@ -31,7 +31,7 @@ describe('4. a place reminder saved with a radius of 300 m', () => {
   }
 
   test('shows a filled circle of that size', async () => {
-    await savePlaceReminder();
+    await saveLocationTask();
 
     expect(getMapProps().pins).toMatchObject([
       { ...POST_OFFICE_POINT, radiusM: 300, isFilled: true },
@@ -39,7 +39,7 @@ describe('4. a place reminder saved with a radius of 300 m', () => {
   });
 
   test('has a linked task in the list', async () => {
-    await savePlaceReminder();
+    await saveLocationTask();
 
     await openTab('List');
 
@@ -111,7 +111,7 @@ describe('10. offline', () => {
     expect(screen.getByText('Search needs a connection')).toBeOnTheScreen();
   });
 
-  test('a long press still adds a place', async () => {
+  test('a long press still adds a location task', async () => {
     await renderOfflineMap();
 
     await longPressMap();
@@ -152,7 +152,7 @@ describe('11. after choosing Pulse and another sound', () => {
   });
 });
 
-test('12. a 21st monitored place is refused with a warning', async () => {
+test('12. a 21st monitored location task is refused with a warning', async () => {
   await renderCard({ locationTasks: [UNMONITORED, ...buildLocationTasks(20)] });
 
   await pressControl('switch', 'Monitoring');

@@ -23,7 +23,7 @@ test('1. quick add replaces the empty state with one open task', async () => {
   expect(screen.queryByText(EMPTY_MESSAGE)).toBeNull();
 });
 
-test('2. a ticked task moves under "Done (1)", struck through', async () => {
+test('2. a completed task moves under "Done (1)", struck through', async () => {
   await renderApp({ tasks: buildTasks(['Buy milk']) });
 
   await pressControl('checkbox', 'Buy milk');
@@ -34,7 +34,7 @@ test('2. a ticked task moves under "Done (1)", struck through', async () => {
 });
 
 describe.each(WIDGET_PLATFORMS)('with the %s widget', platform => {
-  test('2. ticking a task refreshes the widget with a count that is lower by 1', async () => {
+  test('2. completing a task refreshes the widget with a count that is lower by 1', async () => {
     const app = await renderApp({ tasks: buildTasks(['Buy milk']) });
     const widget = new FakeWidget(readWidgetSql(platform), app.sqlDriver);
     expect(await widget.readContent(NOW)).toMatchObject({ openCount: 1 });
@@ -46,7 +46,7 @@ describe.each(WIDGET_PLATFORMS)('with the %s widget', platform => {
     expect(await widget.readContent(NOW)).toMatchObject({ openCount: 0 });
   });
 
-  test('3. a task ticked on the widget is done when the app opens', async () => {
+  test('3. a task completed on the widget is done when the app opens', async () => {
     const app = await renderApp({ tasks: buildTasks(['Buy milk', 'Call the bank']) });
     const widget = new FakeWidget(readWidgetSql(platform), app.sqlDriver);
     closeApp(app);

@@ -6,7 +6,7 @@ export class FakeNotifier implements Notifier {
   readonly emitter = new Emitter<NotificationResponse>();
   readonly displayed = new Map<string, LocalNotification>();
   readonly scheduled = new Map<string, LocalNotification>();
-  /** Every notification that has rung, in order. */
+  /** Every notification that has alerted the user, in order. */
   readonly posted: LocalNotification[] = [];
 
   onResponse = this.emitter.subscribe;

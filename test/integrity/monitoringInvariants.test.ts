@@ -16,7 +16,7 @@ import {
   readLocationTask,
 } from '../storeActions';
 
-/** Places 1 to 20 are monitored. The steps work on places 18 to 23, on both sides of the limit. */
+/** The first 20 are monitored. The steps work on numbers 18 to 23, on both sides of the limit. */
 const LOCATION_TASKS = buildLocationTasks(23).map((locationTask, index) => ({
   ...locationTask,
   monitoring: index < 20,
@@ -42,7 +42,7 @@ const STEPS = {
   deleteLocationTask: (app, id) => app.store.dispatch(deleteLocationTask(id)),
   undoChange: app => app.store.dispatch(undoChange()),
   advanceClock: app => advanceDeviceTime(app, 11 * MINUTE_MS),
-  grantEverything: createConditionsStep({}),
+  resetConditions: createConditionsStep({}),
   denyNotifications: createConditionsStep({ notificationsAllowed: false }),
   denyBackgroundLocation: createConditionsStep({ locationAccess: 'whileInUse' }),
   disableLocationServices: createConditionsStep({ locationServicesEnabled: false }),
@@ -60,7 +60,7 @@ const stepsArbitrary = fc.array(
       'transition',
       'setDone',
       'setMonitoring',
-      'grantEverything',
+      'resetConditions',
     ),
     id: fc.constantFrom(...LOCATION_TASKS.slice(17).map(({ id }) => id)),
     flag: fc.boolean(),

@@ -9,8 +9,8 @@ const STEP_METHODS = [
   ['geofenceService', 'acknowledgeTransition'],
 ];
 
-/** Delivers an entry to a process that dies before step `fatalStepIndex`. Returns whether it died. */
-async function deliverToDyingProcess(app, fatalStepIndex) {
+/** Delivers an entry and halts the process before step `fatalStepIndex`. False if it finished first. */
+async function deliverInterruptedTransition(app, fatalStepIndex) {
   let stepCount = 0;
   const spies = STEP_METHODS.map(([dependencyName, methodName]) => {
     const dependency = app[dependencyName];
@@ -31,10 +31,10 @@ async function deliverToDyingProcess(app, fatalStepIndex) {
 }
 
 test('an entry alerts exactly once, at whichever step the process dies', async () => {
-  let hasDied = true;
-  for (let fatalStepIndex = 0; hasDied; fatalStepIndex++) {
+  let isInterrupted = true;
+  for (let fatalStepIndex = 0; isInterrupted; fatalStepIndex++) {
     const app = await startApp({ locationTasks: [buildLocationTask()] });
-    hasDied = await deliverToDyingProcess(app, fatalStepIndex);
+    isInterrupted = await deliverInterruptedTransition(app, fatalStepIndex);
 
     await startProcess(app);
 

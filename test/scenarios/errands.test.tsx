@@ -27,7 +27,7 @@ test('a week after "All done", a new task at that place alerts without the old o
   expect(app.notifier.posted).toMatchObject([{ body: '• Milk\n• Eggs' }, { body: 'Bread' }]);
 });
 
-test('an alert snoozed before the list changes rings with the current tasks', async () => {
+test('an alert snoozed before the list changes fires with the current tasks', async () => {
   const app = await renderApp();
   await addLocationTask('Corner Shop', 'Eggs');
   await submitQuickAdd('Milk at corner shop');
@@ -45,7 +45,7 @@ test('an alert snoozed before the list changes rings with the current tasks', as
   ]);
 });
 
-test('a task completed from a place alert on Saturday has no timed reminder on Monday', async () => {
+test('a task completed from a location alert on Saturday has no timed reminder on Monday', async () => {
   const app = await renderApp();
   await addLocationTask('Library', '');
   await submitQuickAdd('Return books at library on Monday at 5pm');

@@ -34,7 +34,7 @@ describe('the reminder of a task', () => {
   });
 
   test.each([
-    ['ticking', setTaskDone(DENTIST.id, true), []],
+    ['completing', setTaskDone(DENTIST.id, true), []],
     ['deleting', deleteTask(DENTIST.id), []],
     ['removing the time', editTask(DENTIST.id, { reminderTime: null }), []],
     ['choosing a past time', editTask(DENTIST.id, { reminderTime: '09:00' }), []],

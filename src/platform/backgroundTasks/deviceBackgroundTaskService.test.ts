@@ -59,13 +59,21 @@ describe('onTask', () => {
     );
   });
 
-  test('runs and finishes a fetch event', async () => {
+  test('passes a fetch event to the handler', async () => {
     service.onTask(handler);
 
     runtime.reactNative.DeviceEventEmitter.emit('fetch', { taskId: 'fetch-1', timeout: false });
     await flushPromises();
 
     expect(handler.mock.calls).toEqual([['fetch']]);
+  });
+
+  test('finishes a fetch event', async () => {
+    service.onTask(handler);
+
+    runtime.reactNative.DeviceEventEmitter.emit('fetch', { taskId: 'fetch-1', timeout: false });
+    await flushPromises();
+
     expect(fetchModule.finishedTaskIds).toEqual(['fetch-1']);
   });
 

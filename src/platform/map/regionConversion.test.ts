@@ -1,6 +1,6 @@
 import { convertToDeltaRegion, convertToZoomRegion } from './regionConversion';
 
-const CENTRE = { latitude: 0, longitude: 180, latitudeDelta: 1 };
+const CENTER = { latitude: 0, longitude: 180, latitudeDelta: 1 };
 
 test('shows a quarter of the world in 256 dp at zoom 2', () => {
   expect(convertToDeltaRegion({ lat: 0, lon: 0, zoom: 2 }, 256).longitudeDelta).toBe(90);
@@ -21,9 +21,9 @@ test('keeps a world view narrower than 360°', () => {
 });
 
 test('reads a negative delta as a viewport across the antimeridian', () => {
-  expect(convertToZoomRegion({ ...CENTRE, longitudeDelta: -270 }, 256).zoom).toBe(2);
+  expect(convertToZoomRegion({ ...CENTER, longitudeDelta: -270 }, 256).zoom).toBe(2);
 });
 
 test('returns null for a region of zero width', () => {
-  expect(convertToZoomRegion({ ...CENTRE, longitudeDelta: 0 }, 256)).toBeNull();
+  expect(convertToZoomRegion({ ...CENTER, longitudeDelta: 0 }, 256)).toBeNull();
 });

@@ -57,7 +57,7 @@ test('opens the list on a full disk', async () => {
   expect(selectOpenTasks(app.store.getState())).toEqual(tasks);
 });
 
-test('requests no position while no place is monitored', async () => {
+test('requests no position while no location task is monitored', async () => {
   const app = await startApp();
 
   await app.backgroundTaskService.startTask('geofencesLost');
@@ -109,7 +109,7 @@ test('keeps reporting a corruption that only breaks writes after a return to the
   expect(selectDatabaseFailure(app.store.getState())).toBe('corrupt');
 });
 
-test('shows a widget tick while the app stays in the foreground', async () => {
+test('shows a write by the widget while the app stays in the foreground', async () => {
   const app = await startApp({ tasks: buildTasks(['Buy milk']) });
   await new FakeWidget(readWidgetSql('Android'), app.sqlDriver).setTaskDone('Buy milk', true, NOW);
 

@@ -112,20 +112,27 @@ describe.each([
   ['background-location-denied', { locationAccess: 'whileInUse' }, { locationAccess: 'always' }],
   ['location-approximate', { preciseLocation: false }, { preciseLocation: true }],
   ['location-services-off', { locationServicesEnabled: false }, { locationServicesEnabled: true }],
-])('when %s begins later', (expectedFailure, loss, recovery) => {
-  test('the switch keeps its value and the cause is reported', async () => {
+])('when %s begins later', (expectedFailure, failingConditions, restoredConditions) => {
+  test('the switch keeps its value', async () => {
     const app = await startApp(MONITORED);
 
-    await changeConditions(app, loss);
+    await changeConditions(app, failingConditions);
 
     expect(await readLocationTask(app)).toMatchObject({ monitoring: true });
+  });
+
+  test('the cause is reported', async () => {
+    const app = await startApp(MONITORED);
+
+    await changeConditions(app, failingConditions);
+
     expect(selectAlertFailure(app.store.getState())).toBe(expectedFailure);
   });
 
   test('the next entry after the recovery alerts, though the exit was missed', async () => {
     const app = await startApp({ locationTasks: [buildLocationTask({ insideState: 'inside' })] });
-    await changeConditions(app, loss);
-    await changeConditions(app, recovery);
+    await changeConditions(app, failingConditions);
+    await changeConditions(app, restoredConditions);
 
     await deliverTransition(app);
 

@@ -64,7 +64,7 @@ test('an alert that fails to post is posted by the next run', async () => {
   expect(app.notifier.posted).toHaveLength(1);
 });
 
-test('an alert is removed when its task is ticked in the app', async () => {
+test('an alert is removed when its task is completed in the app', async () => {
   const app = await startApp(MONITORED);
   await deliverTransition(app);
 
@@ -73,17 +73,31 @@ test('an alert is removed when its task is ticked in the app', async () => {
   expect(app.notifier.displayed.size).toBe(0);
 });
 
-test('Done completes the linked task and stops monitoring, with no screen', async () => {
-  const app = await startProcess(await startApp(MONITORED));
-  await deliverTransition(app);
+describe('Done, with no screen', () => {
+  async function startAlertedProcess() {
+    const app = await startProcess(await startApp(MONITORED));
+    await deliverTransition(app);
+    return app;
+  }
 
-  await respondToNotification(app, 'done');
+  test('completes the linked task', async () => {
+    const app = await startAlertedProcess();
 
-  expect(await readOpenTitles(app)).toEqual([]);
-  expect(listRegionIds(app)).toEqual([]);
+    await respondToNotification(app, 'done');
+
+    expect(await readOpenTitles(app)).toEqual([]);
+  });
+
+  test('unregisters the region', async () => {
+    const app = await startAlertedProcess();
+
+    await respondToNotification(app, 'done');
+
+    expect(listRegionIds(app)).toEqual([]);
+  });
 });
 
-describe('with several tasks at one place', () => {
+describe('with several tasks attached to one location task', () => {
   test('an entry posts one notification with "All done"', async () => {
     const app = await startApp({ ...MONITORED, tasks: GROCERIES });
 
@@ -124,8 +138,8 @@ describe('after Snooze', () => {
   test.each([
     ['leaving', app => deliverTransition(app, { type: 'exit' })],
     ['Done', app => respondToNotification(app, 'done')],
-    ['ticking the task', app => app.store.dispatch(setTaskDone(LINKED_TASK_ID, true))],
-    ['deleting the place', app => app.store.dispatch(deleteLocationTask(LOCATION_TASK_ID))],
+    ['completing the task', app => app.store.dispatch(setTaskDone(LINKED_TASK_ID, true))],
+    ['deleting the location task', app => app.store.dispatch(deleteLocationTask(LOCATION_TASK_ID))],
   ])('%s cancels the second alert', async (_description, runAction) => {
     const app = await startSnoozedApp();
 

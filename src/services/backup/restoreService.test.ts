@@ -19,9 +19,12 @@ import { restoreBackup } from '../../redux/thunks/backupThunks';
 const LAST_SATURDAY = '2027-01-02';
 const NEXT_SATURDAY = '2027-01-09';
 
-const PLACE_ITEMS = { locationTasks: [buildLocationTask()], tasks: [buildLinkedTask()] };
+const LOCATION_TASK_ITEMS = { locationTasks: [buildLocationTask()], tasks: [buildLinkedTask()] };
 const ATTACHED_TASK = buildTask({ locationTaskId: LOCATION_TASK_ID });
-const OWING_SCHEDULE = buildSchedule({ startDate: '2026-12-26', lastGeneratedDate: '2026-12-26' });
+const OVERDUE_SCHEDULE = buildSchedule({
+  startDate: '2026-12-26',
+  lastGeneratedDate: '2026-12-26',
+});
 
 async function restoreInto(options: DeviceOptions, backup: Partial<Backup>) {
   const app = await startApp(options);
@@ -69,7 +72,7 @@ test.each([
       buildGeneratedTask('early', NEXT_SATURDAY),
     ],
     locationTasks: [buildLocationTask()],
-    schedules: [OWING_SCHEDULE],
+    schedules: [OVERDUE_SCHEDULE],
     occurrences: [buildOccurrence('early', NEXT_SATURDAY)],
   });
 
@@ -99,7 +102,7 @@ describe('settings', () => {
 
 describe('a location task', () => {
   test('is registered', async () => {
-    const { registrations } = await restoreInto({}, PLACE_ITEMS);
+    const { registrations } = await restoreInto({}, LOCATION_TASK_ITEMS);
 
     expect(registrations).toMatchObject([{ locationTaskId: LOCATION_TASK_ID, errorMessage: null }]);
   });
@@ -107,7 +110,7 @@ describe('a location task', () => {
   test('keeps its switch on without the permission', async () => {
     const conditions = { notificationsAllowed: false };
 
-    const { locationTasks } = await restoreInto({ conditions }, PLACE_ITEMS);
+    const { locationTasks } = await restoreInto({ conditions }, LOCATION_TASK_ITEMS);
 
     expect(locationTasks).toMatchObject([{ monitoring: true }]);
   });
@@ -116,7 +119,10 @@ describe('a location task', () => {
     [19, true, 0],
     [20, false, 1],
   ])('beside %i monitored ones has monitoring %s', async (count, monitoring, overLimitCount) => {
-    const result = await restoreInto({ locationTasks: buildLocationTasks(count) }, PLACE_ITEMS);
+    const result = await restoreInto(
+      { locationTasks: buildLocationTasks(count) },
+      LOCATION_TASK_ITEMS,
+    );
 
     const restored = result.locationTasks.find(({ id }) => id === LOCATION_TASK_ID);
     expect(restored).toMatchObject({ monitoring });
@@ -126,7 +132,7 @@ describe('a location task', () => {
   test('stops monitoring when its only open task stays detached', async () => {
     const { locationTasks, summary } = await restoreInto(
       { tasks: [buildTask()] },
-      { ...PLACE_ITEMS, tasks: [ATTACHED_TASK] },
+      { ...LOCATION_TASK_ITEMS, tasks: [ATTACHED_TASK] },
     );
 
     expect(locationTasks).toMatchObject([{ monitoring: false, monitoringAutoStopped: true }]);
@@ -137,7 +143,10 @@ describe('a location task', () => {
     const stopped = buildLocationTask({ monitoring: false, monitoringAutoStopped: true });
     const doneTask = buildTask({ locationTaskId: LOCATION_TASK_ID, done: true });
 
-    const result = await restoreInto({ locationTasks: [stopped], tasks: [doneTask] }, PLACE_ITEMS);
+    const result = await restoreInto(
+      { locationTasks: [stopped], tasks: [doneTask] },
+      LOCATION_TASK_ITEMS,
+    );
 
     expect(result.locationTasks).toEqual([stopped]);
     expect(result.summary.storedOffCount).toBe(1);
@@ -146,7 +155,7 @@ describe('a location task', () => {
   test('that has a new linked task gets the old one as an attached task', async () => {
     const tasks = [buildLinkedTask({ id: 'new', sortOrder: 0 })];
 
-    const { openTasks } = await restoreInto({ ...PLACE_ITEMS, tasks }, PLACE_ITEMS);
+    const { openTasks } = await restoreInto({ ...LOCATION_TASK_ITEMS, tasks }, LOCATION_TASK_ITEMS);
 
     expect(openTasks).toMatchObject([
       { id: LINKED_TASK_ID, source: 'manual', locationTaskId: LOCATION_TASK_ID },
@@ -157,7 +166,10 @@ describe('a location task', () => {
   test('that was edited gives its linked task the new text', async () => {
     const locationTasks = [buildLocationTask({ details: 'Buy stamps' })];
 
-    const { openTasks } = await restoreInto({ locationTasks, tasks: [ATTACHED_TASK] }, PLACE_ITEMS);
+    const { openTasks } = await restoreInto(
+      { locationTasks, tasks: [ATTACHED_TASK] },
+      LOCATION_TASK_ITEMS,
+    );
 
     expect(openTasks[0]).toMatchObject({ id: LINKED_TASK_ID, title: 'Buy stamps', note: '' });
   });
@@ -166,17 +178,22 @@ describe('a location task', () => {
 describe('a schedule', () => {
   const schedules = [buildSchedule()];
 
-  test('gets its owed task and its next date', async () => {
-    const result = await restoreInto({}, { schedules: [OWING_SCHEDULE] });
+  test('gets the task of its missed occurrence', async () => {
+    const result = await restoreInto({}, { schedules: [OVERDUE_SCHEDULE] });
 
     expect(result.openTasks).toMatchObject([{ occurrenceDate: LAST_SATURDAY }]);
+  });
+
+  test('gets its next date', async () => {
+    const result = await restoreInto({}, { schedules: [OVERDUE_SCHEDULE] });
+
     expect(result.schedules).toMatchObject([{ nextDate: NEXT_SATURDAY }]);
   });
 
   test('does not generate a task that was deleted before the backup', async () => {
     const occurrences = [buildOccurrence('deleted', LAST_SATURDAY)];
 
-    const { openTasks } = await restoreInto({}, { schedules: [OWING_SCHEDULE], occurrences });
+    const { openTasks } = await restoreInto({}, { schedules: [OVERDUE_SCHEDULE], occurrences });
 
     expect(openTasks).toEqual([]);
   });
@@ -184,7 +201,7 @@ describe('a schedule', () => {
   test('does not repeat a task that it generated between the backup and its deletion', async () => {
     const orphan = { ...buildGeneratedTask('orphan', LAST_SATURDAY), scheduleId: null };
 
-    const { openTasks } = await restoreInto({ tasks: [orphan] }, { schedules: [OWING_SCHEDULE] });
+    const { openTasks } = await restoreInto({ tasks: [orphan] }, { schedules: [OVERDUE_SCHEDULE] });
 
     expect(openTasks).toEqual([orphan]);
   });

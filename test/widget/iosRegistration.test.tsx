@@ -20,7 +20,7 @@ test('refreshes the widget after a background task unregisters a region', async 
   expect(app.widgetBridge.refreshCount).toBe(1);
 });
 
-test('registers the region of a task that the widget unticks after the app is active', async () => {
+test('registers the region of a task that the widget reopens after the app is active', async () => {
   const app = await renderApp(SEED_DATA);
   await performAction(() => app.store.dispatch(setTaskDone(LINKED_TASK_ID, true)));
   await new FakeWidget(widgetSql, app.sqlDriver).setTaskDone(LINKED_TASK_ID, false, NOW);
