@@ -20,3 +20,9 @@ test('posts a scheduled notification when the clock passes its time', async ({ p
 
   await expect(preview.notifications).toContainText('Collect parcel');
 });
+
+test('says that the panel simulates the phone', async ({ preview }) => {
+  await preview.open();
+
+  await expect(preview.panel.getByRole('heading', { name: 'Phone simulator' })).toBeVisible();
+});

@@ -18,7 +18,7 @@ export function AppSection(): ReactNode {
         actions={{
           'Load sample data': () => installData('sample'),
           'Fresh install': reinstallApp,
-          'Load 10,000 tasks': () => installData('large'),
+          'Load 10,000 tasks and 200 places': () => installData('large'),
           Restart: restartApp,
           'Home screen': () => leaveApp('home'),
           'Return to the app': enterForeground,

@@ -16,6 +16,10 @@ export function Panel(): ReactNode {
   const faults = useDeviceStore(state => state.faults);
   return (
     <>
+      <header>
+        <h1>Phone simulator</h1>
+        <p>These controls simulate the phone. They are not part of Waylist.</p>
+      </header>
       <AppSection />
       <PositionSection />
       <ClockSection />

@@ -28,7 +28,7 @@ export function PhoneSection(): ReactNode {
         onChange={mapAvailability => restartApp({ mapAvailability })}
       />
       <SelectField
-        label="Wording"
+        label="Platform"
         value={device.platform}
         optionLabels={PLATFORM_LABELS}
         onChange={platform => restartApp({ platform })}

@@ -60,6 +60,15 @@ body {
   column-gap: 12px;
   font-size: 13px;
 
+  header {
+    column-span: all;
+    padding: 0 16px 12px;
+  }
+
+  h1 {
+    font: 19px Figtree-ExtraBold;
+  }
+
   section {
     display: grid;
     grid-template-columns: minmax(0, 1fr);

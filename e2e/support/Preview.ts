@@ -141,7 +141,7 @@ export class Preview {
   }
 
   setPlatform(platform: DeviceState['platform']): Promise<void> {
-    return this.waitForStart(() => this.selectOption('Wording', platform));
+    return this.waitForStart(() => this.selectOption('Platform', platform));
   }
 
   setPhoneSize(phoneSize: PhoneSize): Promise<void> {
@@ -157,7 +157,7 @@ export class Preview {
   }
 
   loadData(name: 'sample' | 'large'): Promise<void> {
-    const label = name === 'sample' ? 'Load sample data' : 'Load 10,000 tasks';
+    const label = name === 'sample' ? 'Load sample data' : 'Load 10,000 tasks and 200 places';
     return this.waitForStart(() => this.pressButton(label));
   }
 
