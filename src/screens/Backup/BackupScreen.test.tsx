@@ -40,12 +40,19 @@ async function openPreview(options: DeviceOptions, backup: Partial<Backup>) {
 }
 
 describe('backing up', () => {
-  test('shows when the last backup was made', async () => {
+  test('confirms that the backup was saved', async () => {
     await openBackupPage();
 
     await pressButton('Back up now');
 
     expect(screen.getByText('Backup saved')).toBeOnTheScreen();
+  });
+
+  test('shows when the last backup was made', async () => {
+    await openBackupPage();
+
+    await pressButton('Back up now');
+
     expect(screen.getByText('Today, 10:00')).toBeOnTheScreen();
   });
 
@@ -83,10 +90,15 @@ describe('backing up', () => {
 });
 
 describe('choosing a file', () => {
-  test('previews what it holds and what will be added', async () => {
+  test('previews what it holds', async () => {
     await openPreview({ tasks: TASKS.slice(2) }, { tasks: TASKS });
 
     expect(screen.getByText('3 in the backup')).toBeOnTheScreen();
+  });
+
+  test('previews what will be added', async () => {
+    await openPreview({ tasks: TASKS.slice(2) }, { tasks: TASKS });
+
     expect(screen.getByText('2 to add')).toBeOnTheScreen();
   });
 

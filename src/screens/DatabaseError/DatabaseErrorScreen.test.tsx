@@ -74,13 +74,21 @@ describe('a database that does not open', () => {
   });
 });
 
-test('a database of a newer version asks for an update and offers only Retry', async () => {
+test('a database of a newer version asks for an update', async () => {
   const device = await createFakeDevice();
   await device.sqlDriver.execute('PRAGMA user_version = 99');
 
   await launchApp(device);
 
   expect(screen.getByText('Update Waylist to open your list')).toBeOnTheScreen();
+});
+
+test('a database of a newer version offers only Retry', async () => {
+  const device = await createFakeDevice();
+  await device.sqlDriver.execute('PRAGMA user_version = 99');
+
+  await launchApp(device);
+
   expect(screen.getByRole('button')).toHaveAccessibleName('Retry');
 });
 
@@ -132,14 +140,31 @@ describe('a corrupt database', () => {
     expect(await readOpenTitles(app)).toEqual(['Milk', 'Eggs']);
   });
 
-  test('is not replaced by an invalid file', async () => {
+  test('says why a chosen file is invalid', async () => {
     const app = await launchApp(await createCorruptDevice([]));
     app.fileDialogs.pickedFile = buildPickedFile(buildBackup({ tasks: buildTasks(['A', 'A']) }));
 
     await pressButton('Choose a backup file');
 
     expect(screen.getByText(/have the same ID/)).toBeOnTheScreen();
+  });
+
+  test('is not replaced by an invalid file', async () => {
+    const app = await launchApp(await createCorruptDevice([]));
+    app.fileDialogs.pickedFile = buildPickedFile(buildBackup({ tasks: buildTasks(['A', 'A']) }));
+
+    await pressButton('Choose a backup file');
+
     expect(app.sqlDriver.archivedFiles).toEqual([]);
+  });
+
+  test('is followed by the list after starting empty', async () => {
+    await launchApp(await createCorruptDevice());
+
+    await pressButton('Start empty');
+    await pressButton('Start again');
+
+    expect(queryListTab()).toBeOnTheScreen();
   });
 
   test('is kept after starting empty', async () => {
@@ -148,7 +173,6 @@ describe('a corrupt database', () => {
     await pressButton('Start empty');
     await pressButton('Start again');
 
-    expect(queryListTab()).toBeOnTheScreen();
     expect(app.sqlDriver.archivedFiles.map(hasDamagedPage)).toEqual([true]);
   });
 
@@ -173,13 +197,21 @@ describe('a corrupt database', () => {
     expect((await readStoredData(app)).settings.analyticsEnabled).toBe(false);
   });
 
-  test('stays in place when the disk has no room for the recovery', async () => {
+  test('reports a recovery for which the disk has no room', async () => {
     const app = await launchApp(await createCorruptDevice());
     jest.spyOn(app.snapshotDirectory, 'writeTextFile').mockRejectedValue(new Error('ENOSPC'));
 
     await pressButton('Restore this snapshot');
 
     expect(screen.getByText('That didn’t work')).toBeOnTheScreen();
+  });
+
+  test('stays in place when the disk has no room for the recovery', async () => {
+    const app = await launchApp(await createCorruptDevice());
+    jest.spyOn(app.snapshotDirectory, 'writeTextFile').mockRejectedValue(new Error('ENOSPC'));
+
+    await pressButton('Restore this snapshot');
+
     expect(hasDamagedPage(app.sqlDriver.exportFile())).toBe(true);
   });
 

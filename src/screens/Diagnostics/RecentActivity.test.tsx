@@ -107,7 +107,7 @@ test('stays when the confirmation is cancelled', async () => {
   expect(screen.getByText(ALERTED_TEXT)).toBeOnTheScreen();
 });
 
-test('stays, with an error, when clearing fails', async () => {
+test('shows an error when clearing fails', async () => {
   allowLoggedErrors();
   const app = await renderActivity();
   await emitTransition(app);
@@ -117,5 +117,16 @@ test('stays, with an error, when clearing fails', async () => {
   await pressButton('Clear');
 
   expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
+});
+
+test('stays when clearing fails', async () => {
+  allowLoggedErrors();
+  const app = await renderActivity();
+  await emitTransition(app);
+  app.sqlDriver.setWritesFailing(true);
+
+  await pressButton('Clear activity');
+  await pressButton('Clear');
+
   expect(screen.getByText(ALERTED_TEXT)).toBeOnTheScreen();
 });

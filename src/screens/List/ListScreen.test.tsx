@@ -103,6 +103,15 @@ describe('toggling', () => {
     await startToggle('Bread');
 
     expect(screen.getByRole('checkbox', { name: 'Bread' })).not.toBeChecked();
+  });
+
+  test('reports a failed write', async () => {
+    allowLoggedErrors();
+    const app = await renderApp({ tasks });
+    app.sqlDriver.setWritesFailing(true);
+
+    await startToggle('Bread');
+
     expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
   });
 

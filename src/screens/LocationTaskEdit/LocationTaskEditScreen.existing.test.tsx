@@ -121,7 +121,7 @@ describe('monitoring', () => {
     expect(screen.getByText('3 of 20 places monitored')).toBeOnTheScreen();
   });
 
-  test('warns and stays off at the limit', async () => {
+  test('stays off at the limit', async () => {
     await renderLocationTaskEditor({
       locationTasks: [buildLocationTask({ monitoring: false }), ...buildLocationTasks(20)],
     });
@@ -129,6 +129,15 @@ describe('monitoring', () => {
     await pressControl('switch', 'Monitoring');
 
     expect(screen.getByRole('switch', { name: 'Monitoring' })).not.toBeChecked();
+  });
+
+  test('warns at the limit', async () => {
+    await renderLocationTaskEditor({
+      locationTasks: [buildLocationTask({ monitoring: false }), ...buildLocationTasks(20)],
+    });
+
+    await pressControl('switch', 'Monitoring');
+
     expect(screen.getByText('Up to 20 places can be monitored at once.')).toBeOnTheScreen();
   });
 
@@ -172,6 +181,17 @@ describe('More options', () => {
     expect(await saveLocationTask(app)).toMatchObject({ activeFromDate: '2027-01-14' });
   });
 
+  test('says that overnight hours end the next day', async () => {
+    await renderLocationTaskEditor();
+    await pressButton('More options');
+
+    await pressControl('switch', 'Only at certain hours');
+    await pressButton(/^Start time/);
+    await confirmPicker('22:00');
+
+    expect(screen.getByText('the next day')).toBeOnTheScreen();
+  });
+
   test('saves overnight hours', async () => {
     const app = await renderLocationTaskEditor();
     await pressButton('More options');
@@ -180,7 +200,6 @@ describe('More options', () => {
     await pressButton(/^Start time/);
     await confirmPicker('22:00');
 
-    expect(screen.getByText('the next day')).toBeOnTheScreen();
     expect(await saveLocationTask(app)).toMatchObject({
       activeStartTime: '22:00',
       activeEndTime: '17:00',
@@ -194,6 +213,14 @@ describe('More options', () => {
     await pressControl('checkbox', 'Monday');
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('asks for a weekday when none is chosen', async () => {
+    await renderLocationTaskEditor({ locationTasks: [buildLocationTask({ activeWeekdays: [1] })] });
+    await pressButton(/^More options/);
+
+    await pressControl('checkbox', 'Monday');
+
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
   });
 });
@@ -212,14 +239,30 @@ describe('Delete', () => {
     expect(screen.getByText(/The 2 attached tasks stay in your list/)).toBeOnTheScreen();
   });
 
-  test('removes the pin, the geofence and only the linked task', async () => {
-    const app = await renderLocationTaskEditor({ tasks });
+  test('removes the pin', async () => {
+    await renderLocationTaskEditor({ tasks });
     await pressButton('Delete place reminder');
 
     await pressButton('Delete');
 
     expect(getMapProps().pins).toEqual([]);
+  });
+
+  test('removes the geofence', async () => {
+    const app = await renderLocationTaskEditor({ tasks });
+    await pressButton('Delete place reminder');
+
+    await pressButton('Delete');
+
     expect(app.geofenceService.regions.size).toBe(0);
+  });
+
+  test('removes only the linked task', async () => {
+    const app = await renderLocationTaskEditor({ tasks });
+    await pressButton('Delete place reminder');
+
+    await pressButton('Delete');
+
     expect(await readOpenTitles(app)).toEqual(['Stamps', 'Envelopes']);
   });
 });

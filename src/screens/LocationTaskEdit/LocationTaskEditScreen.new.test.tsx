@@ -136,14 +136,34 @@ describe('Save', () => {
     expect(screen.getByText('Alerts are off')).toBeOnTheScreen();
   });
 
-  test('stores a 21st place with monitoring off, and Map says why', async () => {
+  test('stores a 21st place with monitoring off', async () => {
     await renderMap({ locationTasks: buildLocationTasks(20) });
     await longPressMap();
 
     await pressButton('Save');
 
     expect(screen.getByText('Alerts are off')).toBeOnTheScreen();
+  });
+
+  test('says on Map why a 21st place is not monitored', async () => {
+    await renderMap({ locationTasks: buildLocationTasks(20) });
+    await longPressMap();
+
+    await pressButton('Save');
+
     expect(screen.getByText('Up to 20 places can be monitored at once.')).toBeOnTheScreen();
+  });
+
+  test('reports a failed write', async () => {
+    allowLoggedErrors();
+    const app = await renderMap();
+    await longPressMap();
+    await typeText('Place name', 'Library');
+    app.sqlDriver.setWritesFailing(true);
+
+    await pressButton('Save');
+
+    expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
   });
 
   test('keeps the text if the write fails', async () => {
@@ -155,7 +175,6 @@ describe('Save', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
     expect(getNameField()).toHaveDisplayValue('Library');
   });
 });

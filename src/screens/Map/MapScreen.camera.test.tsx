@@ -116,7 +116,7 @@ describe('the map view', () => {
 });
 
 describe('the locate button', () => {
-  test('asks for foreground permission and centres on the user', async () => {
+  test('asks for foreground permission only', async () => {
     const app = await renderMap({
       conditions: FRESH_INSTALL_CONDITIONS,
       position: OUTSIDE_POSITION,
@@ -126,6 +126,17 @@ describe('the locate button', () => {
     await pressButton('Show my position');
 
     expect(app.permissionService.requestedPermissions).toEqual(['foregroundLocation']);
+  });
+
+  test('centres on the user once permission is granted', async () => {
+    await renderMap({
+      conditions: FRESH_INSTALL_CONDITIONS,
+      position: OUTSIDE_POSITION,
+    });
+    await touchMap();
+
+    await pressButton('Show my position');
+
     expect(getMapProps().region).toEqual(USER_REGION);
   });
 

@@ -29,7 +29,7 @@ test('starts at the first missing permission', async () => {
   expect(screen.getByText('Step 3 of 3')).toBeOnTheScreen();
 });
 
-test('leads from a first saved place through three prompts to its monitored card', async () => {
+test('requests the three permissions in order for a first saved place', async () => {
   const app = await renderMap({ conditions: FRESH_INSTALL_CONDITIONS });
   await longPressMap();
   await pressButton('Save');
@@ -43,6 +43,17 @@ test('leads from a first saved place through three prompts to its monitored card
     'backgroundLocation',
     'notifications',
   ]);
+});
+
+test('leads from a first saved place to its monitored card', async () => {
+  await renderMap({ conditions: FRESH_INSTALL_CONDITIONS });
+  await longPressMap();
+  await pressButton('Save');
+
+  await pressButton('Continue');
+  await pressButton('Continue');
+  await pressButton('Continue');
+
   expect(screen.getByText('Alerts you when you arrive')).toBeOnTheScreen();
 });
 
@@ -111,12 +122,26 @@ test('moves on when the user returns from the settings with the permission', asy
   expect(screen.getByText('Hear it when you arrive')).toBeOnTheScreen();
 });
 
-test('"Not now" leaves the switch off, with a banner that offers the settings', async () => {
+test('"Not now" leaves the switch off', async () => {
   await renderPermissions({ conditions: FOREGROUND_ONLY });
 
   await pressButton('Not now');
 
   expect(screen.getByRole('switch', { name: 'Monitoring' })).not.toBeChecked();
+});
+
+test('"Not now" shows a banner that names the permission', async () => {
+  await renderPermissions({ conditions: FOREGROUND_ONLY });
+
+  await pressButton('Not now');
+
   expect(screen.getByText('Background location is off')).toBeOnTheScreen();
+});
+
+test('"Not now" shows a banner that offers the settings', async () => {
+  await renderPermissions({ conditions: FOREGROUND_ONLY });
+
+  await pressButton('Not now');
+
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });

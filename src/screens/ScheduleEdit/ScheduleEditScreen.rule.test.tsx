@@ -25,12 +25,19 @@ function adjustInterval(actionName: 'increment' | 'decrement') {
 }
 
 describe('weekly', () => {
-  test('cannot be saved with no weekday, and says why', async () => {
+  test('cannot be saved with no weekday', async () => {
     await openScheduleEditor({ interval: 2 });
 
     await pressControl('checkbox', 'Saturday');
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('asks for a weekday when none is chosen', async () => {
+    await openScheduleEditor({ interval: 2 });
+
+    await pressControl('checkbox', 'Saturday');
+
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
   });
 

@@ -35,6 +35,11 @@ describe('a new schedule', () => {
     await openNewScheduleEditor('');
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('asks for a missing title', async () => {
+    await openNewScheduleEditor('');
+
     expect(screen.getByText('Give it a title to save it.')).toBeOnTheScreen();
   });
 
@@ -50,7 +55,7 @@ describe('a new schedule', () => {
     expect((await readStoredData(app)).schedules).toHaveLength(1);
   });
 
-  test('keeps its text after a failed write', async () => {
+  test('reports a failed write', async () => {
     allowLoggedErrors();
     const app = await openNewScheduleEditor('Bins');
     app.sqlDriver.setWritesFailing(true);
@@ -58,6 +63,15 @@ describe('a new schedule', () => {
     await pressButton('Save');
 
     expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
+  });
+
+  test('keeps its text after a failed write', async () => {
+    allowLoggedErrors();
+    const app = await openNewScheduleEditor('Bins');
+    app.sqlDriver.setWritesFailing(true);
+
+    await pressButton('Save');
+
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bins');
   });
 

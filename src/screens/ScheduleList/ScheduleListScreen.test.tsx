@@ -83,7 +83,7 @@ test('adds none of the occurrences that a resumed schedule missed', async () => 
   expect(await readOpenTitles(app)).toEqual([]);
 });
 
-test('leaves the switch on and reports a failed write', async () => {
+test('leaves the switch on after a failed write', async () => {
   allowLoggedErrors();
   const app = await showSchedules([PLANTS]);
   app.sqlDriver.setWritesFailing(true);
@@ -91,6 +91,15 @@ test('leaves the switch on and reports a failed write', async () => {
   await pressControl('switch', 'Repeat Water the plants');
 
   expect(screen.getByRole('switch')).toBeChecked();
+});
+
+test('reports a failed write', async () => {
+  allowLoggedErrors();
+  const app = await showSchedules([PLANTS]);
+  app.sqlDriver.setWritesFailing(true);
+
+  await pressControl('switch', 'Repeat Water the plants');
+
   expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
 });
 

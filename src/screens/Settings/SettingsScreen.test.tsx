@@ -144,7 +144,7 @@ test.each([
   expect((await readStoredData(app)).settings).toMatchObject(expectedSettings);
 });
 
-test('a failed write is reported and leaves the previous choice selected', async () => {
+test('a failed write is reported', async () => {
   allowLoggedErrors();
   const app = await renderSettings();
   app.sqlDriver.setWritesFailing(true);
@@ -152,6 +152,15 @@ test('a failed write is reported and leaves the previous choice selected', async
   await pressControl('radio', 'Pulse');
 
   expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
+});
+
+test('a failed write leaves the previous choice selected', async () => {
+  allowLoggedErrors();
+  const app = await renderSettings();
+  app.sqlDriver.setWritesFailing(true);
+
+  await pressControl('radio', 'Pulse');
+
   expect(screen.getByRole('radio', { name: 'Short' })).toBeChecked();
 });
 

@@ -73,10 +73,15 @@ describe('a failed write', () => {
     return app;
   }
 
-  test('is reported, and keeps the typed text', async () => {
+  test('is reported', async () => {
     await failSave();
 
     expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
+  });
+
+  test('keeps the typed text', async () => {
+    await failSave();
+
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Buy oat milk');
   });
 

@@ -47,12 +47,19 @@ describe('a plain task', () => {
     expect(screen.getByText('No tasks yet — add one above.')).toBeOnTheScreen();
   });
 
-  test('stays in the field, with a counter, when it is over the limit', async () => {
+  test('shows a counter when it is over the limit', async () => {
     await renderApp();
 
     await submitQuickAdd('a'.repeat(201));
 
     expect(screen.getByText('201 / 200')).toBeOnTheScreen();
+  });
+
+  test('cannot be added when it is over the limit', async () => {
+    await renderApp();
+
+    await submitQuickAdd('a'.repeat(201));
+
     expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
   });
 
@@ -189,13 +196,21 @@ describe('a trailing phrase', () => {
 });
 
 describe('a pasted list', () => {
-  test('is added in its own order, with checked lines done', async () => {
+  test('is added in its own order', async () => {
     await renderApp();
     await typeText(FIELD, '- Milk\r\n\r\n- [x] Bread\r\n- Eggs');
 
     await pressButton('Add 3 tasks');
 
     expect(listRowTitles()).toEqual(['Milk', 'Eggs']);
+  });
+
+  test('adds a checked line as a done task', async () => {
+    await renderApp();
+    await typeText(FIELD, '- Milk\r\n\r\n- [x] Bread\r\n- Eggs');
+
+    await pressButton('Add 3 tasks');
+
     expect(screen.getByText('Done (1)')).toBeOnTheScreen();
   });
 
@@ -227,7 +242,7 @@ describe('a pasted list', () => {
     expect(screen.getByText('It has 501 lines. Paste up to 500 at a time.')).toBeOnTheScreen();
   });
 
-  test('stays in its preview when the write fails', async () => {
+  test('reports a failed write', async () => {
     allowLoggedErrors();
     const app = await renderApp();
     app.sqlDriver.setWritesFailing(true);
@@ -236,6 +251,16 @@ describe('a pasted list', () => {
     await pressButton('Add 2 tasks');
 
     expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
+  });
+
+  test('stays in its preview when the write fails', async () => {
+    allowLoggedErrors();
+    const app = await renderApp();
+    app.sqlDriver.setWritesFailing(true);
+    await typeText(FIELD, 'Milk\nBread');
+
+    await pressButton('Add 2 tasks');
+
     expect(screen.getByRole('button', { name: 'Add 2 tasks' })).toBeEnabled();
   });
 });
