@@ -3,6 +3,7 @@ import { Provider } from 'react-redux';
 import { App } from '../src/App';
 import { createAppStore } from '../src/redux/store';
 import { startBackgroundHandlers } from '../src/redux/thunks/lifecycleThunks';
+import { mapAccessibilityFocusToDocument } from './accessibilityFocus';
 import { mapEscapeToBackButton } from './backButton';
 import { dependencies } from './dependencies';
 import { useDeviceStore } from './device/deviceStore';
@@ -18,6 +19,7 @@ pageDocument.body.dataset.phoneSize = phoneSize;
 document.body.dataset.phoneSize = phoneSize;
 preventScrollingAfterHold();
 mapEscapeToBackButton();
+mapAccessibilityFocusToDocument();
 
 await insertPendingData(dependencies);
 

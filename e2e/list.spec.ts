@@ -11,13 +11,22 @@ async function openAtEndOfLongList(preview: Preview): Promise<void> {
   await preview.waitUntilIdle();
 }
 
-test('Enter adds each task and keeps the field focused', async ({ preview, phone, page }) => {
+test('Enter adds each task', async ({ preview, phone, page }) => {
   await preview.open();
   await getQuickAdd(phone).click();
 
   await page.keyboard.type('Milk\nBread\nEggs\n');
 
   await expect.poll(() => listRowTitles(phone)).toEqual(['Eggs', 'Bread', 'Milk']);
+});
+
+test('Enter keeps the field focused', async ({ preview, phone, page }) => {
+  await preview.open();
+  await getQuickAdd(phone).click();
+
+  await page.keyboard.type('Milk\n');
+  await getRow(phone, 'Milk').waitFor();
+
   await expect(getQuickAdd(phone)).toBeFocused();
 });
 
@@ -32,15 +41,20 @@ test('a list from the clipboard is added without the typed text', async ({ previ
   await expect(getQuickAdd(phone)).toHaveValue('Ring the vet');
 });
 
-test('a new task is scrolled into view, with the field still focused', async ({
-  preview,
-  phone,
-}) => {
+test('a new task is scrolled into view', async ({ preview, phone }) => {
   await openAtEndOfLongList(preview);
 
   await getQuickAdd(phone).pressSequentially('Milk\n');
 
   await expect(getRow(phone, 'Milk')).toBeInViewport({ ratio: 1 });
+});
+
+test('scrolling to a new task keeps the field focused', async ({ preview, phone }) => {
+  await openAtEndOfLongList(preview);
+
+  await getQuickAdd(phone).pressSequentially('Milk\n');
+  await preview.waitUntilIdle();
+
   await expect(getQuickAdd(phone)).toBeFocused();
 });
 
@@ -70,4 +84,12 @@ test('a press on the selected tab scrolls to the top', async ({ preview, phone }
   await preview.openTab('List');
 
   await expect(getRow(phone, 'Task 1')).toBeInViewport({ ratio: 1 });
+});
+
+test('a deletion moves the focus to Undo', async ({ preview, phone }) => {
+  await preview.open({ data: 'sample' });
+
+  await swipeRowAway(preview, 'Buy milk');
+
+  await expect(phone.getByRole('button', { name: 'Undo' })).toBeFocused();
 });

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../src/domain/duration';
+import { buildLocationTasks } from '../test/factories';
 import { expect, test } from './support/fixtures';
 import { longPress, startLongPressDrag, startSwipe } from './support/gestures';
 import { openEditor, openMap, pressButton } from './support/mapActions';
@@ -34,6 +35,27 @@ test('dragging the slider to its end sets the largest radius', async ({ page, pr
   await page.mouse.up();
 
   await expect(slider).toHaveAttribute('aria-valuetext', '2000 metres');
+});
+
+test('More options scrolls into view when it opens', async ({ preview, phone }) => {
+  await openEditor(preview, { data: 'sample', phoneSize: 'small' });
+  const toggle = phone.getByRole('button', { name: 'More options' });
+  await toggle.evaluate(element => element.scrollIntoView({ block: 'end' }));
+
+  await toggle.click();
+
+  await expect(phone.getByRole('radio', { name: 'When I leave' })).toBeInViewport({ ratio: 1 });
+});
+
+test('the add button of the list view is above every switch', async ({ preview, phone }) => {
+  await openMap(preview, { data: { locationTasks: buildLocationTasks(12) } });
+
+  await pressButton(preview, 'Show list');
+  await preview.waitUntilIdle();
+
+  const buttonBox = (await phone.getByRole('button', { name: 'Add a place' }).boundingBox())!;
+  const switchBox = (await phone.getByRole('switch').first().boundingBox())!;
+  expect(buttonBox.y + buttonBox.height).toBeLessThan(switchBox.y);
 });
 
 test('a new user pins a place, grants the permissions, is alerted and completes the task', async ({

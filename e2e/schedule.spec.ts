@@ -1,4 +1,4 @@
-import { DAY_MS } from '../src/domain/duration';
+import { DAY_MS, MINUTE_MS } from '../src/domain/duration';
 import { buildNames, buildSchedule } from '../test/factories';
 import { expect, test } from './support/fixtures';
 
@@ -32,4 +32,29 @@ test('scrolls the last of 200 schedules clear of the tab bar', async ({ preview,
   }).toPass();
 
   await expect(phone.getByText('200 active')).toBeVisible();
+});
+
+test('a double tap on Save does not press the add button underneath', async ({
+  preview,
+  phone,
+  page,
+}) => {
+  const addButton = phone.getByRole('button', { name: 'Add a recurring task' });
+  await page.clock.install();
+  await preview.open({ data: 'sample' });
+  await preview.openTab('Schedule');
+  const { x, y, width, height } = (await addButton.boundingBox())!;
+  await addButton.click();
+  await phone.getByRole('textbox', { name: 'Title' }).fill('Hoover');
+  // With timers paused, the speed of the machine cannot change the interval between the taps.
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+
+  await phone.getByRole('button', { name: 'Save' }).click();
+  await addButton.waitFor();
+  await page.clock.runFor(150);
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.resume();
+  await preview.waitUntilIdle();
+
+  await expect(phone.getByRole('textbox', { name: 'Title' })).toBeHidden();
 });

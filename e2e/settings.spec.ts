@@ -35,3 +35,12 @@ test('keeps the colour swatches inside a screen 320 dp wide', async ({ preview, 
 
   await expect(phone.getByRole('radio', { name: 'Pink' })).toBeInViewport({ ratio: 1 });
 });
+
+test('gives a colour swatch a target of 48 by 48 dp', async ({ preview, phone }) => {
+  await preview.open();
+
+  await preview.openTab('Settings');
+
+  const swatchBox = await phone.getByRole('radio', { name: 'Pink' }).boundingBox();
+  expect(swatchBox).toMatchObject({ width: 48, height: 48 });
+});

@@ -11,6 +11,8 @@ import { getQuickAdd, getRow, pasteText, swipeRowAway } from '../support/list';
 import type { Preview } from '../support/Preview';
 import type { ScreenState } from '../support/screenStates';
 
+const GROCERY_LIST = '- Eggs\n- 1.5 kg flour\n- [x] Butter\n- Caster sugar';
+
 const LONG_TEXT_DATA = {
   locationTasks: [
     buildLocationTask({ placeName: 'The big post office behind the station', monitoring: false }),
@@ -59,6 +61,17 @@ export const states: ScreenState[] = [
     arrange: preview =>
       preview.open({ data: 'sample', conditions: { locationServicesEnabled: false } }),
   },
+  {
+    name: 'list-permission-banner',
+    arrange: preview => preview.open({ data: 'sample', conditions: { locationAccess: 'none' } }),
+  },
+  {
+    name: 'list-place-from-date',
+    arrange: preview =>
+      preview.open({
+        data: { locationTasks: [buildLocationTask({ activeFromDate: '2027-01-14' })] },
+      }),
+  },
   defineSampleState('list-done-expanded', async preview => {
     await pressButton(preview, 'Done (2)');
     await preview.waitUntilIdle();
@@ -92,9 +105,12 @@ export const states: ScreenState[] = [
   defineSampleState('list-title-limit', ({ phone }) =>
     getQuickAdd(phone).fill('Sort out the garage. '.repeat(10)),
   ),
-  defineSampleState('list-pasted', preview =>
-    pasteText(preview, '- Eggs\n- 1.5 kg flour\n- [x] Butter\n- Caster sugar'),
-  ),
+  defineSampleState('list-pasted', preview => pasteText(preview, GROCERY_LIST)),
+  defineSampleState('list-pasted-at-place', async preview => {
+    await pasteText(preview, GROCERY_LIST);
+    await preview.phone.getByRole('button', { name: 'Choose a place' }).click();
+    await preview.phone.getByRole('radio', { name: 'Pharmacy' }).click();
+  }),
   defineSampleState('list-pasted-too-long', preview =>
     pasteText(preview, buildNames('Item', 501).join('\n')),
   ),

@@ -70,7 +70,7 @@ export const states: ScreenState[] = [
     async arrange(preview) {
       await openEditor(preview, { data: { locationTasks: [PARCEL] } });
       await pressButton(preview, /^More options/);
-      await scrollToButton(preview, 'Delete place reminder');
+      await expect(preview.phone.getByRole('checkbox', { name: 'Monday' })).toBeInViewport();
     },
   },
   {

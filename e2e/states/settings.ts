@@ -11,6 +11,14 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'settings-appearance',
+    async arrange(preview) {
+      await preview.open();
+      await preview.openTab('Settings');
+      await preview.phone.getByText('Appearance').evaluate(label => label.scrollIntoView());
+    },
+  },
+  {
     name: 'settings-your-data',
     async arrange(preview) {
       await preview.open({ data: { settings: { accent: 'blue' } } });

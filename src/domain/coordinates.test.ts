@@ -1,4 +1,9 @@
-import { getCoordinateInputHint, getGeoQueryText, parseCoordinates } from './coordinates';
+import {
+  getCoordinateInputHint,
+  getGeoQueryText,
+  getMapLinkName,
+  parseCoordinates,
+} from './coordinates';
 
 const EDINBURGH = { latitude: expect.closeTo(55.9525, 5), longitude: expect.closeTo(-3.19, 5) };
 
@@ -187,4 +192,23 @@ test.each([
   ['https://maps.google.com/?q=Leith', null],
 ])('getGeoQueryText for %j is %j', (url, expectedText) => {
   expect(getGeoQueryText(url)).toBe(expectedText);
+});
+
+test.each([
+  ['https://www.google.com/maps/place/Trader+Joe%27s/@55.9525,-3.19,17z', "Trader Joe's"],
+  ['https://maps.google.com/?q=Bakery&ll=55.9525,-3.19', 'Bakery'],
+  ['https://maps.google.com/?q=55.9525,-3.19(Station)', 'Station'],
+  ['https://maps.apple.com/place?coordinate=55.9525,-3.19&name=Caf%C3%A9%20Royal', 'Café Royal'],
+  ['https://maps.apple.com/?ll=55.9525,-3.19&q=B%26Q', 'B&Q'],
+  ['https://maps.apple.com/?q=55.9525,-3.19', null],
+  [
+    "https://www.google.com/maps/place/55%C2%B057'09.0%22N+3%C2%B011'24.0%22W/@55.95,-3.19,17z",
+    null,
+  ],
+  ['https://www.google.com/maps/place/@55.9525,-3.19,17z', null],
+  ['https://www.google.com/maps/place/data=!3d55.9525!4d-3.19', null],
+  ['https://www.google.com/maps/place/?q=place_id:abc123&ll=55.9525,-3.19', null],
+  ['https://example.com/?name=Bakery', null],
+])('getMapLinkName for %j is %j', (url, expectedName) => {
+  expect(getMapLinkName(url)).toBe(expectedName);
 });

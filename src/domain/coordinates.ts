@@ -1,7 +1,7 @@
 import { parseCoordinatePair } from './coordinates/coordinatePair';
 import { parseGeoUri } from './coordinates/geoUri';
 import { findLink } from './coordinates/link';
-import { getLinkPoint, isShortLink } from './coordinates/mapLink';
+import { getLinkPlaceName, getLinkPoint, isShortLink } from './coordinates/mapLink';
 import { isShortPlusCode, parsePlusCode } from './coordinates/plusCode';
 import type { GeoPoint } from './geo';
 
@@ -64,4 +64,10 @@ export function getGeoQueryText(url: string): string | null {
     return null;
   }
   return parseGeoUri(getVisibleText(url))?.text ?? null;
+}
+
+/** Returns the place name of the map link in `text`. Null if there is no link, or it has no name. */
+export function getMapLinkName(text: string): string | null {
+  const link = findLink(getVisibleText(text));
+  return link && getLinkPlaceName(link);
 }

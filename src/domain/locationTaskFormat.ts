@@ -6,10 +6,20 @@ import { describeRule } from './recurrenceSummary';
 
 /** A phone's position is rarely more accurate than this. */
 const MIN_SHOWN_DISTANCE_M = 20;
+const NEARBY_LABEL = 'Right here';
+
+const WORD_JOINER = '\u2060';
+const NO_BREAK_SPACE = '\u00a0';
+const TIME_RANGE = /\d+:\d\d(?: [AP]M)?–\d+:\d\d(?: [AP]M)?/g;
+
+/** "350 m" or "Right here" */
+export function describeShortDistance(distanceM: number): string {
+  return distanceM < MIN_SHOWN_DISTANCE_M ? NEARBY_LABEL : formatDistance(distanceM);
+}
 
 /** "350 m away" or "Right here" */
 export function describeDistance(distanceM: number): string {
-  return distanceM < MIN_SHOWN_DISTANCE_M ? 'Right here' : `${formatDistance(distanceM)} away`;
+  return distanceM < MIN_SHOWN_DISTANCE_M ? NEARBY_LABEL : `${formatDistance(distanceM)} away`;
 }
 
 /** "1,500 m" */
@@ -48,4 +58,11 @@ export function describeAlertWindow(
       activeEndTime &&
       `${formatTime(activeStartTime, uses24HourClock)}–${formatTime(activeEndTime, uses24HourClock)}`,
   ]);
+}
+
+/** Makes each time range in `text`, such as "9:00 AM–5:00 PM", wrap as one word. */
+export function preventTimeRangeBreaks(text: string): string {
+  return text.replace(TIME_RANGE, range =>
+    range.replace('–', `–${WORD_JOINER}`).replaceAll(' ', NO_BREAK_SPACE),
+  );
 }

@@ -78,6 +78,7 @@ const PLAIN_LINES = {
   ],
   'an ambiguous date or time': [
     'Dentist on 3/4',
+    'Pay rent on the last day of the month',
     'Dentist 03/04/2027',
     'Call Sam at 5',
     'Taxi at 5:30',

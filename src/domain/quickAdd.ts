@@ -4,7 +4,7 @@ import { mentionsDate } from './quickAdd/ambiguity';
 import { resolveDueDate } from './quickAdd/dueDate';
 import { resolveLocationTaskId } from './quickAdd/placePhrase';
 import { resolveRule } from './quickAdd/rulePhrase';
-import { resolveTime } from './quickAdd/timePhrase';
+import { getDayPeriodTime, resolveTime } from './quickAdd/timePhrase';
 import { listTextSplits, type TextSplit } from './quickAdd/textSplits';
 import type { RecurrenceRule } from './schedule';
 
@@ -36,7 +36,8 @@ function resolveSchedule(
     return null;
   }
   if (!phrases.time) {
-    return { title, rule };
+    const reminderTime = getDayPeriodTime(rulePhrase);
+    return reminderTime ? { title, rule, reminderTime } : { title, rule };
   }
   const reminder = resolveTime(phrases.time, rulePhrase, title);
   return reminder && { title, rule, reminderTime: reminder.time };

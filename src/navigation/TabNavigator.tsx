@@ -5,6 +5,7 @@ import { ListScreen } from '../screens/List/ListScreen';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { ScheduleListScreen } from '../screens/ScheduleList/ScheduleListScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -24,6 +25,7 @@ export function TabNavigator(): ReactNode {
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
       <UndoBar />
+      <DoubleTapGuard />
     </>
   );
 }

@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
 interface AppPressableProps extends Omit<PressableProps, 'style'> {
+  ref?: Ref<View>;
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
 }

@@ -8,7 +8,7 @@ import { AppText } from '../AppText';
 import { AppModal } from './AppModal';
 import { useStyles } from './Dialog.styles';
 
-interface DialogProps {
+export interface DialogProps {
   title: string;
   /** Called for a press on the scrim, Android Back, VoiceOver's escape and an incoming link. */
   onDismiss(): void;
@@ -55,6 +55,8 @@ export function Dialog({
           {!isHeadingScrolling && <View style={styles.content}>{heading}</View>}
           {searchField}
           <ScrollView
+            // Each step of a dialog starts at the top.
+            key={title}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}

@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { AppPressable } from '../controls/AppPressable';
 import { Button } from '../controls/Button';
 import { SearchField } from '../fields/SearchField';
-import { Dialog } from './Dialog';
+import { Dialog, type DialogProps } from './Dialog';
 import { useStyles } from './OptionDialog.styles';
 
 const MIN_SEARCHABLE_COUNT = 10;
@@ -27,13 +27,20 @@ interface OptionDialogProps<Value> {
 }
 
 /** A single choice from a list. A long list gets a search field. */
-export function OptionDialog<Value extends string | null>({
+export function OptionDialog<Value extends string | null>(
+  props: OptionDialogProps<Value>,
+): ReactNode {
+  return <Dialog {...useOptionDialogProps(props)} />;
+}
+
+/** Lets a `Dialog` that is already open show the choice, without a second native modal. */
+export function useOptionDialogProps<Value extends string | null>({
   title,
   options,
   value,
   onSelect,
   onClose,
-}: OptionDialogProps<Value>): ReactNode {
+}: OptionDialogProps<Value>): DialogProps {
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const searchText = normalizeSearchText(query.trim());
@@ -42,54 +49,59 @@ export function OptionDialog<Value extends string | null>({
 
   useAnnouncement(emptyMessage);
 
-  function selectOption(optionValue: Value): void {
+  function closeOptions(): void {
+    setQuery('');
     onClose();
+  }
+
+  function selectOption(optionValue: Value): void {
+    closeOptions();
     onSelect(optionValue);
   }
 
-  return (
-    <Dialog
-      title={title}
-      onDismiss={onClose}
-      searchField={
-        options.length >= MIN_SEARCHABLE_COUNT ? (
-          <SearchField
-            placeholder="Search by name"
-            query={query}
-            onChangeQuery={setQuery}
-            style={styles.searchField}
-          />
-        ) : undefined
-      }
-      actions={<Button variant="text" label="Close" onPress={onClose} />}
-    >
-      <View role="radiogroup" aria-label={title}>
-        {matches.map(option => (
-          <AppPressable
-            key={String(option.value)}
-            role="radio"
-            accessibilityLabel={[option.label, option.description].filter(Boolean).join(', ')}
-            aria-checked={option.value === value}
-            onPress={() => selectOption(option.value)}
-            style={styles.option}
-          >
-            <View style={[styles.radio, option.value === value && styles.selectedRadio]} />
-            <View style={styles.text}>
-              <AppText variant="row">{option.label}</AppText>
-              {option.description !== undefined && (
-                <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
-                  {option.description}
-                </AppText>
-              )}
-            </View>
-          </AppPressable>
-        ))}
-      </View>
-      {emptyMessage !== null && (
-        <AppText color="textSecondary" style={styles.emptyMessage}>
-          {emptyMessage}
-        </AppText>
-      )}
-    </Dialog>
-  );
+  return {
+    title,
+    onDismiss: closeOptions,
+    searchField:
+      options.length >= MIN_SEARCHABLE_COUNT ? (
+        <SearchField
+          placeholder="Search by name"
+          query={query}
+          onChangeQuery={setQuery}
+          style={styles.searchField}
+        />
+      ) : undefined,
+    actions: <Button variant="text" label="Close" onPress={closeOptions} />,
+    children: (
+      <>
+        <View role="radiogroup" aria-label={title}>
+          {matches.map(option => (
+            <AppPressable
+              key={String(option.value)}
+              role="radio"
+              accessibilityLabel={[option.label, option.description].filter(Boolean).join(', ')}
+              aria-checked={option.value === value}
+              onPress={() => selectOption(option.value)}
+              style={styles.option}
+            >
+              <View style={[styles.radio, option.value === value && styles.selectedRadio]} />
+              <View style={styles.text}>
+                <AppText variant="row">{option.label}</AppText>
+                {option.description !== undefined && (
+                  <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+                    {option.description}
+                  </AppText>
+                )}
+              </View>
+            </AppPressable>
+          ))}
+        </View>
+        {emptyMessage !== null && (
+          <AppText color="textSecondary" style={styles.emptyMessage}>
+            {emptyMessage}
+          </AppText>
+        )}
+      </>
+    ),
+  };
 }

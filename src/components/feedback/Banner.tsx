@@ -19,6 +19,7 @@ export interface BannerText {
 
 export interface BannerAction {
   label: string;
+  isBusy?: boolean;
   onPress(): void;
 }
 

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import type { MonitoringRefusal } from '../../domain/monitoringStatus';
+import { isPermissionRefusal, type MonitoringRefusal } from '../../domain/monitoringStatus';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useFix } from '../../hooks/useFix';
 import { useSystemSettings } from '../../hooks/useSystemSettings';
 import { selectAlertFailure } from '../../redux/monitoringSelectors';
 import { refusalCleared, selectRefusedMonitoring } from '../../redux/slices/locationTasksSlice';
@@ -37,6 +38,28 @@ export function CauseBanner({
   return <SettingsBanner {...MONITORING_MESSAGES[cause]} {...options} />;
 }
 
+/**
+ * Explains a missing permission, with a button that leads to its prompt. iOS lists a permission in
+ * the system settings only after the app has requested it.
+ */
+export function PermissionBanner({
+  cause,
+  extraActions = [],
+}: { cause: MonitoringRefusal } & Pick<BannerOptions, 'extraActions'>): ReactNode {
+  const { title, message } = MONITORING_MESSAGES[cause];
+  const { instruction, ...fixAction } = useFix({
+    type: cause === 'notifications-denied' ? 'notificationPrompt' : 'permissionFlow',
+  });
+  return (
+    <Banner
+      tone="warning"
+      title={title}
+      message={instruction ?? message}
+      actions={[fixAction, ...extraActions]}
+    />
+  );
+}
+
 /** Says why monitoring was just refused, or else why a reminder that is set cannot ring. */
 export function MonitoringBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const dispatch = useAppDispatch();
@@ -54,11 +77,15 @@ export function MonitoringBanner({ style }: { style?: StyleProp<ViewStyle> }): R
   };
   return (
     <View style={style}>
-      <CauseBanner
-        cause={cause}
-        extraActions={cause === 'limit-reached' ? [] : [diagnosticsAction]}
-        onDismiss={refused ? () => dispatch(refusalCleared()) : undefined}
-      />
+      {!refused && isPermissionRefusal(cause) ? (
+        <PermissionBanner cause={cause} extraActions={[diagnosticsAction]} />
+      ) : (
+        <CauseBanner
+          cause={cause}
+          extraActions={cause === 'limit-reached' ? [] : [diagnosticsAction]}
+          onDismiss={refused ? () => dispatch(refusalCleared()) : undefined}
+        />
+      )}
     </View>
   );
 }

@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { canPostNotifications } from '../../domain/alertConditions';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectConditions } from '../../redux/slices/deviceSlice';
-import { SettingsBanner } from './MonitoringBanner';
+import { PermissionBanner, SettingsBanner } from './MonitoringBanner';
 import { NotificationBanner } from './NotificationBanner';
 
 /** Says why a timed reminder would not ring, or not on time. */
 export function ReminderAccessBanner(): ReactNode {
   const conditions = useAppSelector(selectConditions);
+  if (conditions && !conditions.notificationsAllowed) {
+    return <PermissionBanner cause="notifications-denied" />;
+  }
   const mayBeLate =
     conditions && canPostNotifications(conditions) && !conditions.exactAlarmsAllowed;
   return mayBeLate ? (

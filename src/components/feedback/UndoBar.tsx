@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, type View } from 'react-native';
 import Animated, {
   Easing,
   FadeInDown,
@@ -20,6 +21,9 @@ import { AppText } from '../AppText';
 import { AppPressable } from '../controls/AppPressable';
 import { useStyles } from './UndoBar.styles';
 
+/** Long enough for the bar to fade in, and for an editor above it to close. */
+const FOCUS_DELAY_MS = 500;
+
 /** Floats above the tab bar, or above the keyboard while that is open. */
 export function UndoBar(): ReactNode {
   const styles = useStyles();
@@ -27,6 +31,8 @@ export function UndoBar(): ReactNode {
   const commit = useCommit();
   const { clock } = useDependencies();
   const { clearance } = useTabBarLayout();
+  const isScreenFocused = useIsFocused();
+  const buttonRef = useRef<View>(null);
   const offer = useAppSelector(selectUndoOffer);
   const today = useAppSelector(selectToday);
   const message = offer ? describeUndoableChange(offer.change, today) : '';
@@ -38,11 +44,26 @@ export function UndoBar(): ReactNode {
       return;
     }
     const remainingMs = offer.expiresAt - clock.getNowMs();
-    AccessibilityInfo.announceForAccessibility(`${message}. Undo is above the tab bar.`);
+    if (offer.change.type !== 'deletedTasks') {
+      AccessibilityInfo.announceForAccessibility(`${message}. Undo is above the tab bar.`);
+    }
     remainingShare.set(1);
     remainingShare.set(withTiming(0, { duration: remainingMs, easing: Easing.linear }));
     return clock.startTimer(remainingMs, () => dispatch(undoClosed()));
   }, [clock, dispatch, message, offer, remainingShare]);
+
+  // A screen-reader user cannot navigate to the button before the offer expires.
+  useEffect(() => {
+    if (offer?.change.type !== 'deletedTasks' || !isScreenFocused) {
+      return;
+    }
+    const timeoutId = setTimeout(() => {
+      if (buttonRef.current) {
+        AccessibilityInfo.sendAccessibilityEvent(buttonRef.current, 'focus');
+      }
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isScreenFocused, offer]);
 
   return (
     <KeyboardAvoidingView
@@ -65,7 +86,9 @@ export function UndoBar(): ReactNode {
             {message}
           </AppText>
           <AppPressable
+            ref={buttonRef}
             accessibilityLabel="Undo"
+            accessibilityHint={message}
             onPress={() => commit(undoChange())}
             style={styles.button}
           >

@@ -13,6 +13,7 @@ interface SearchFieldProps {
   placeholder: string;
   query: string;
   onChangeQuery(query: string): void;
+  onSubmit?(): void;
   autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -21,6 +22,7 @@ export function SearchField({
   placeholder,
   query,
   onChangeQuery,
+  onSubmit,
   autoFocus,
   style,
 }: SearchFieldProps): ReactNode {
@@ -33,6 +35,7 @@ export function SearchField({
         autoCorrect={false}
         autoFocus={autoFocus}
         onChangeText={onChangeQuery}
+        onSubmitEditing={onSubmit}
         placeholder={placeholder}
         returnKeyType="search"
         style={styles.input}

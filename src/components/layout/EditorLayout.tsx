@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, Platform, View, type ScrollView } from 'react-native';
 import { WRITE_ERROR } from '../../hooks/useCommit';
 import { useEditorExit, type EditorOperation } from '../../hooks/useEditorExit';
 import { CHROME_MAX_FONT_SCALE } from '../../theme/tokens';
@@ -27,6 +27,7 @@ interface EditorLayoutProps {
   onSave: EditorOperation;
   deletion?: EditorDeletion;
   footnote?: string;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -38,6 +39,7 @@ export function EditorLayout({
   onSave,
   deletion,
   footnote,
+  scrollRef,
   children,
 }: EditorLayoutProps): ReactNode {
   const styles = useStyles();
@@ -79,7 +81,7 @@ export function EditorLayout({
           <Banner tone="error" {...WRITE_ERROR} onDismiss={exit.clearFailure} />
         </View>
       )}
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         {children}
         {deletion && (
           <Button

@@ -1,17 +1,18 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { RADII, SPACING } from '../../theme/tokens';
 
 interface ScrollContentProps {
+  ref?: Ref<ScrollView>;
   /** Leaves room for the tinted header and the floating tab bar. */
   isInTab?: boolean;
   children: ReactNode;
 }
 
 /** A screen's scrolling column of cards. On iOS it also makes room for the keyboard. */
-export function ScrollContent({ isInTab = false, children }: ScrollContentProps): ReactNode {
+export function ScrollContent({ ref, isInTab = false, children }: ScrollContentProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();
   const padding = isInTab
@@ -20,6 +21,7 @@ export function ScrollContent({ isInTab = false, children }: ScrollContentProps)
 
   return (
     <ScrollView
+      ref={ref}
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={[styles.content, padding]}
       keyboardDismissMode="interactive"

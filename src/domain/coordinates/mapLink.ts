@@ -17,6 +17,7 @@ const GOOGLE_HOST = /^(?:maps\.)?google\.(?:com|(?:com?\.)?[a-z]{2})$/;
 const APPLE_HOST = /^maps\.apple(?:\.com)?$/;
 const OPENSTREETMAP_HOST = /^(?:openstreetmap|osm)\.org$/;
 const GOOGLE_MARKER = /!3d(-?[\d.]+)!4d(-?[\d.]+)/g;
+const GOOGLE_PLACE_SEGMENT = /\/maps\/place\/([^/@][^/=]*)(?:\/|$)/;
 
 /** Parts of a link that may hold its point: markers first, then the viewport centre. */
 type Candidates = (string | undefined)[];
@@ -64,9 +65,13 @@ function listOpenStreetMapCandidates({ path, parameters }: Link): Candidates {
   ];
 }
 
+function isGoogleMapsLink({ host, path }: Link): boolean {
+  return GOOGLE_HOST.test(host) && (host.startsWith('maps.') || path.startsWith('/maps'));
+}
+
 function listCandidates(link: Link): Candidates {
   const { host, path } = link;
-  if (GOOGLE_HOST.test(host) && (host.startsWith('maps.') || path.startsWith('/maps'))) {
+  if (isGoogleMapsLink(link)) {
     return listGoogleCandidates(link);
   }
   if (APPLE_HOST.test(host)) {
@@ -87,4 +92,17 @@ export function isShortLink({ host, path }: Link): boolean {
 export function getLinkPoint(link: Link): GeoPoint | null {
   const points = listCandidates(link).map(candidate => parseLocationValue(candidate ?? '').point);
   return points.find(point => point !== null) ?? null;
+}
+
+/** Returns the name in a Google or Apple link. Coordinates and place ids are not names. */
+export function getLinkPlaceName(link: Link): string | null {
+  if (!isGoogleMapsLink(link) && !APPLE_HOST.test(link.host)) {
+    return null;
+  }
+  const candidates = [
+    decodeComponent(GOOGLE_PLACE_SEGMENT.exec(link.path)?.[1] ?? ''),
+    ...['name', 'q', 'query'].map(name => link.parameters.get(name)),
+  ];
+  const names = candidates.map(candidate => parseLocationValue(candidate ?? '').text);
+  return names.find(name => name !== null && !name.startsWith('place_id:')) ?? null;
 }

@@ -10,15 +10,11 @@ function parseLine(text, nowMs = NOW) {
 
 test.each([
   ['today', '2027-01-08'],
-  ['tonight', '2027-01-08'],
-  ['this morning', '2027-01-08'],
-  ['this evening', '2027-01-08'],
   ['tomorrow', '2027-01-09'],
   ['Tomorrow', '2027-01-09'],
   ['tomorrow.', '2027-01-09'],
   ['tmrw', '2027-01-09'],
   ['by tomorrow', '2027-01-09'],
-  ['tomorrow night', '2027-01-09'],
   ['the day after tomorrow', '2027-01-10'],
   ['this weekend', '2027-01-09'],
   ['Monday', '2027-01-11'],
@@ -78,6 +74,10 @@ test.each([
   ['tomorrow, 2pm', '2027-01-09', '14:00'],
   ['at 2pm tomorrow', '2027-01-09', '14:00'],
   ['tomorrow at 12:15am', '2027-01-09', '00:15'],
+  ['tonight', '2027-01-08', '20:00'],
+  ['this evening', '2027-01-08', '18:00'],
+  ['tomorrow night', '2027-01-09', '20:00'],
+  ['Monday afternoon', '2027-01-11', '14:00'],
   ['tonight at 8', '2027-01-08', '20:00'],
   ['tomorrow morning at 6:45', '2027-01-09', '06:45'],
   ['Monday afternoon at 3', '2027-01-11', '15:00'],
@@ -157,4 +157,8 @@ test.each([
   const { dueDate, reminderTime } = parseLine('Taxi in 20 minutes', nowMs);
 
   expect(getInstantMs(dueDate, reminderTime)).toBe(nowMs + 20 * MINUTE_MS);
+});
+
+test('sets no reminder for a day period whose time has passed', () => {
+  expect(parseLine('Pay this morning')).toStrictEqual({ title: 'Pay', dueDate: '2027-01-08' });
 });

@@ -4,13 +4,17 @@ import { mentionsDate } from './ambiguity';
 import { resolveDate, resolveDelayMs } from './datePhrase';
 import { DAY_PERIOD, WEEKDAY } from './patterns';
 import type { TextSplit } from './textSplits';
-import { resolveTime, type ResolvedTime } from './timePhrase';
+import { getDayPeriodTime, resolveTime, type ResolvedTime } from './timePhrase';
 
 const WEEKDAY_OF_ANY_WEEK = new RegExp(`(?<!this )\\b${WEEKDAY}(?: ${DAY_PERIOD})?$`);
 
 interface DueDate {
   dueDate: string;
   reminderTime?: string;
+}
+
+function hasPassed(date: string, time: string, nowMs: number): boolean {
+  return date === getLocalDate(nowMs) && time <= getLocalTime(nowMs);
 }
 
 /** Returns the date meant when the time has passed today, or null if it is not clear. */
@@ -41,14 +45,19 @@ export function resolveDueDate({ title, phrases }: TextSplit, nowMs: number): Du
     return null;
   }
   if (!timePhrase) {
-    return { dueDate: date };
+    const reminderTime = getDayPeriodTime(datePhrase);
+    // "This evening" at 19:00 is still today, but too late for a reminder.
+    return reminderTime && !hasPassed(date, reminderTime, nowMs)
+      ? { dueDate: date, reminderTime }
+      : { dueDate: date };
   }
 
   const reminder = resolveTime(timePhrase, datePhrase, title);
   if (!reminder) {
     return null;
   }
-  const hasPassed = date === today && reminder.time <= getLocalTime(nowMs);
-  const dueDate = hasPassed ? getNextDate(datePhrase, reminder, today) : date;
+  const dueDate = hasPassed(date, reminder.time, nowMs)
+    ? getNextDate(datePhrase, reminder, today)
+    : date;
   return dueDate ? { dueDate, reminderTime: reminder.time } : null;
 }

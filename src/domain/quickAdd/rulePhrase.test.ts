@@ -68,6 +68,8 @@ test.each([
   ['daily 08:15', '08:15'],
   ['every morning at 7', '07:00'],
   ['every night at 10:30', '22:30'],
+  ['every Tuesday evening', '18:00'],
+  ['every morning', '09:00'],
   ['every fortnight at 9am', '09:00'],
 ])('returns the time of "%s" as reminderTime', (phrase, reminderTime) => {
   expect(parseQuickAdd(`Choir ${phrase}`, context)).toStrictEqual({

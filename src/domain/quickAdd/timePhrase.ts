@@ -9,6 +9,14 @@ const NIGHT_PERIOD = /\b(?:evening|night|tonight)$/;
 const EVENING_WORDS =
   /\b(?:dinner|supper|drinks?|party|pub|cinema|film|movie|concert|gig|bed(?:time)?|evening|night)\b/i;
 
+const DAY_PERIOD_TIMES = new Map([
+  ['morning', '09:00'],
+  ['afternoon', '14:00'],
+  ['evening', '18:00'],
+  ['night', '20:00'],
+  ['tonight', '20:00'],
+]);
+
 const PREPOSITION = '(?:at |due (?:at |by )?|by |@ ?)';
 const TIME_PHRASE = createTrailingPattern([
   `${PREPOSITION}?\\d\\d?(?:[:.]\\d\\d)? ?[ap]\\.?m\\.?`,
@@ -38,6 +46,12 @@ export function findTimePhrase(text: string): string | undefined {
   }
   const prefix = text.slice(0, dependentMatch.index).replace(/,? $/, '');
   return findDatePhrase(prefix) || findRulePhrase(prefix) ? dependentMatch[0] : undefined;
+}
+
+/** Returns the time for a lower-case date or rule phrase that ends in a word such as "evening". */
+export function getDayPeriodTime(dayPhrase: string): string | undefined {
+  const lastWord = dayPhrase.slice(dayPhrase.lastIndexOf(' ') + 1);
+  return DAY_PERIOD_TIMES.get(lastWord);
 }
 
 function parseClockTime(clockText: string): string | null {

@@ -34,7 +34,11 @@ export function commitWithMonitoring(
       commitChange(async (sql, nowMs) => {
         const change = await operation(sql, nowMs);
         const result = await startMonitoring(sql, locationTaskId, conditions, nowMs);
-        return { ...result, ...mergeChanges([change, result]) };
+        return {
+          ...result,
+          ...mergeChanges([change, result]),
+          undoableChange: change.undoableChange,
+        };
       }),
     );
 

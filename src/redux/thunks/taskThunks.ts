@@ -17,9 +17,15 @@ export function addTask(newTask: taskService.NewTask): AppThunk<RefusedMonitorin
   );
 }
 
-export function addTasksWithUndo(newTasks: taskService.NewTask[]): AppThunk<unknown> {
-  return commitChange(async (sql, nowMs) => {
-    const { taskIds = [] } = await taskService.addTasks(sql, newTasks, nowMs);
+/** Attaches the open tasks to `locationTaskId`, and turns its monitoring on if there are any. */
+export function addTasksWithUndo(
+  newTasks: taskService.NewTask[],
+  locationTaskId: string | null = null,
+): AppThunk<RefusedMonitoring | null> {
+  const tasks = newTasks.map(task => (task.done ? task : { ...task, locationTaskId }));
+  const hasOpenTask = tasks.some(task => !task.done);
+  return commitWithMonitoring(hasOpenTask ? locationTaskId : null, async (sql, nowMs) => {
+    const { taskIds = [] } = await taskService.addTasks(sql, tasks, nowMs);
     return { taskIds, undoableChange: { type: 'addedTasks', taskIds } };
   });
 }

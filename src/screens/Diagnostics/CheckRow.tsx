@@ -15,10 +15,10 @@ import { CardRow } from '../../components/cards/CardRow';
 import { ROW_TEXT_INSET } from '../../components/cards/CardRow.styles';
 import { Button } from '../../components/controls/Button';
 import { Icon } from '../../components/Icon';
+import { useFix } from '../../hooks/useFix';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/tokens';
 import type { CheckId, DiagnosticCheck, Problem } from './DiagnosticCheck';
-import { useFix } from './useFix';
 import { VERDICT_APPEARANCES } from './verdictAppearance';
 
 const ICONS: Record<CheckId, LucideIcon> = {
@@ -54,7 +54,7 @@ export function CheckRow({ check }: { check: DiagnosticCheck }): ReactNode {
 }
 
 function ProblemRow({ check, problem }: { check: DiagnosticCheck; problem: Problem }): ReactNode {
-  const { instruction, ...buttonProps } = useFix(problem);
+  const { instruction, ...buttonProps } = useFix(problem.fix, problem.instruction);
   const textInset = useHasLargeText() ? SPACING.gutter : ROW_TEXT_INSET;
   const hasFailed = check.result === 'failed';
   return (

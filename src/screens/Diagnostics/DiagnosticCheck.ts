@@ -1,7 +1,7 @@
 import type { AlertConditions } from '../../domain/alertConditions';
 import type { MonitoringRefusal, MonitoringStatus } from '../../domain/monitoringStatus';
+import type { Fix } from '../../hooks/useFix';
 import type { DeviceInfo } from '../../platform/deviceInfo/DeviceInfo';
-import type { SystemSettingsPage } from '../../platform/permissions/PermissionService';
 
 export interface DiagnosticInput {
   platform: DeviceInfo['platform'];
@@ -25,12 +25,6 @@ export type CheckId =
 /** What a problem does to an alert, from the worst to the mildest. */
 export const IMPACTS = ['blocked', 'silent', 'late'] as const;
 export type Impact = (typeof IMPACTS)[number];
-
-export type Fix =
-  | { type: 'permissionFlow' }
-  | { type: 'notificationPrompt' }
-  | { type: 'retry' }
-  | { type: 'systemSettings'; page: SystemSettingsPage };
 
 export interface Problem {
   impact: Impact;

@@ -4,7 +4,8 @@ import {
   type AlertConditions,
   type BlockingCondition,
 } from '../../domain/alertConditions';
-import type { DiagnosticCheck, DiagnosticInput, Fix } from './DiagnosticCheck';
+import type { Fix } from '../../hooks/useFix';
+import type { DiagnosticCheck, DiagnosticInput } from './DiagnosticCheck';
 
 /** One setting of the device, before it is known whether a reminder depends on it. */
 export type ConditionCheck = Omit<DiagnosticCheck, 'result'>;

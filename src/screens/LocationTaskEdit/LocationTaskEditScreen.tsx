@@ -1,6 +1,8 @@
 import { CommonActions, StackActions, type NavigationAction } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Card, Separator } from '../../components/cards/Card';
 import { CardRow } from '../../components/cards/CardRow';
 import { EditorLayout } from '../../components/layout/EditorLayout';
@@ -32,6 +34,8 @@ export function LocationTaskEditScreen({
   const { draft, changes, isDirty, isNameLoading, updateDraft, movePin } =
     useLocationTaskDraft(params);
   const deletion = useDeletion(existing);
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
   const [isMapAvailable] = useState(() => deviceInfo.getMapAvailability() === 'available');
   // Read once, because Save changes the count while the editor is still on screen.
   const [otherMonitoredCount] = useState(
@@ -65,6 +69,7 @@ export function LocationTaskEditScreen({
       canSave={canSaveDraft(draft)}
       onSave={saveDraft}
       deletion={deletion}
+      scrollRef={scrollRef}
     >
       <Card>
         {isMapAvailable ? (
@@ -92,7 +97,11 @@ export function LocationTaskEditScreen({
         otherMonitoredCount={otherMonitoredCount}
         onChange={monitoring => updateDraft({ monitoring })}
       />
-      <MoreOptions draft={draft} onChange={updateDraft} />
+      <MoreOptions
+        draft={draft}
+        onChange={updateDraft}
+        onExpand={y => scrollRef.current?.scrollTo({ y, animated: !isMotionReduced })}
+      />
     </EditorLayout>
   );
 }

@@ -1,14 +1,18 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Card } from '../../components/cards/Card';
 import { CardRow } from '../../components/cards/CardRow';
 import { AppPressable } from '../../components/controls/AppPressable';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Icon } from '../../components/Icon';
-import { describeAlertWindow, joinPhrases } from '../../domain/locationTaskFormat';
+import {
+  describeAlertWindow,
+  joinPhrases,
+  preventTimeRangeBreaks,
+} from '../../domain/locationTaskFormat';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectToday } from '../../redux/slices/appSlice';
 import { selectUses24HourClock } from '../../redux/slices/deviceSlice';
@@ -19,10 +23,16 @@ import type { DraftFieldProps } from './useLocationTaskDraft';
 
 const DIRECTION_LABELS = { enter: 'When I arrive', exit: 'When I leave' };
 
-export function MoreOptions({ draft, onChange }: DraftFieldProps): ReactNode {
+interface MoreOptionsProps extends DraftFieldProps {
+  /** Called once the options are laid out, with the card's offset in its parent. */
+  onExpand(y: number): void;
+}
+
+export function MoreOptions({ draft, onChange, onExpand }: MoreOptionsProps): ReactNode {
   const today = useAppSelector(selectToday);
   const uses24HourClock = useAppSelector(selectUses24HourClock);
   const [isExpanded, setIsExpanded] = useState(false);
+  const wasExpandedAtLastLayout = useRef(false);
   const summary =
     validateAlertWindow(draft) ??
     joinPhrases([
@@ -30,8 +40,15 @@ export function MoreOptions({ draft, onChange }: DraftFieldProps): ReactNode {
       describeAlertWindow(draft, today, uses24HourClock),
     ]);
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (isExpanded && !wasExpandedAtLastLayout.current) {
+      onExpand(layout.y);
+    }
+    wasExpandedAtLastLayout.current = isExpanded;
+  }
+
   return (
-    <Card>
+    <Card onLayout={handleLayout}>
       <AppPressable
         accessibilityLabel={summary ? `More options, ${summary}` : 'More options'}
         aria-expanded={isExpanded}
@@ -42,7 +59,7 @@ export function MoreOptions({ draft, onChange }: DraftFieldProps): ReactNode {
           tone={summary ? 'primary' : 'neutral'}
           title="More options"
           // A summary that grew while the options are open would move them under the user's finger.
-          subtitle={summary && !isExpanded ? summary : undefined}
+          subtitle={summary && !isExpanded ? preventTimeRangeBreaks(summary) : undefined}
           accessory={<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />}
         />
       </AppPressable>

@@ -7,6 +7,7 @@ import { createMapRegion, getRegionCenter } from '../../domain/mapRegion';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { checkPosition } from '../../redux/thunks/syncThunks';
 import { TOUCH_TARGET } from '../../theme/tokens';
+import { SEARCH_BAR_BUTTON_DIAMETER } from './search/MapSearchBar';
 import type { NewPlace } from './search/searchQuery';
 import type { MapCamera } from './useMapCamera';
 import type { UserLocator } from './useUserLocator';
@@ -64,7 +65,7 @@ export function MapButtons({ camera, locator, isMapShown, onAdd }: MapButtonsPro
         variant="filled"
         icon={Plus}
         accessibilityLabel="Add a place reminder"
-        diameter={TOUCH_TARGET}
+        diameter={isMapShown ? TOUCH_TARGET : SEARCH_BAR_BUTTON_DIAMETER}
         isBusy={isAdding}
         onPress={addAtCurrentPosition}
       />

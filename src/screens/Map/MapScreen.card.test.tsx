@@ -59,10 +59,15 @@ describe('pins', () => {
 });
 
 describe('the card', () => {
-  test('shows the distance, the circle and the details', async () => {
+  test('shows the distance with the radius', async () => {
     await renderCard({ position: OUTSIDE_POSITION });
 
     expect(screen.getByText('3.3 km away · 150 m circle')).toBeOnTheScreen();
+  });
+
+  test('shows the details', async () => {
+    await renderCard({ position: OUTSIDE_POSITION });
+
     expect(screen.getByText('Bring photo ID')).toBeOnTheScreen();
   });
 
@@ -106,26 +111,40 @@ describe('the switch', () => {
   });
 
   test('says that the user is here when turned on inside the circle', async () => {
-    const app = await renderCard({ locationTasks: [UNMONITORED], position: INSIDE_POSITION });
+    await renderCard({ locationTasks: [UNMONITORED], position: INSIDE_POSITION });
 
     await pressControl('switch', 'Monitoring');
 
     expect(
       screen.getByText('You’re here now. We’ll alert you next time you arrive.'),
     ).toBeOnTheScreen();
+  });
+
+  test('does not alert when turned on inside the circle', async () => {
+    const app = await renderCard({ locationTasks: [UNMONITORED], position: INSIDE_POSITION });
+
+    await pressControl('switch', 'Monitoring');
+
     expect(app.notifier.posted).toEqual([]);
   });
 
-  test('stays off with a warning for the 21st place', async () => {
+  test('stays off for the 21st place', async () => {
     await renderCard({ locationTasks: [UNMONITORED, ...buildLocationTasks(20)] });
 
     await pressControl('switch', 'Monitoring');
 
     expect(getSwitch()).not.toBeChecked();
+  });
+
+  test('shows a warning for the 21st place', async () => {
+    await renderCard({ locationTasks: [UNMONITORED, ...buildLocationTasks(20)] });
+
+    await pressControl('switch', 'Monitoring');
+
     expect(screen.getByText('Up to 20 places can be monitored at once.')).toBeOnTheScreen();
   });
 
-  test('reverts with a banner if the system refuses the region', async () => {
+  test('reverts if the system refuses the region', async () => {
     allowLoggedErrors();
     const app = await renderCard({ locationTasks: [UNMONITORED] });
     app.geofenceService.registrationError = new Error('GEOFENCE_NOT_AVAILABLE');
@@ -133,10 +152,19 @@ describe('the switch', () => {
     await pressControl('switch', 'Monitoring');
 
     expect(getSwitch()).not.toBeChecked();
+  });
+
+  test('shows a banner if the system refuses the region', async () => {
+    allowLoggedErrors();
+    const app = await renderCard({ locationTasks: [UNMONITORED] });
+    app.geofenceService.registrationError = new Error('GEOFENCE_NOT_AVAILABLE');
+
+    await pressControl('switch', 'Monitoring');
+
     expect(screen.getByText('Your phone refused to watch a place')).toBeOnTheScreen();
   });
 
-  test('keeps its value and says so if the write fails', async () => {
+  test('keeps its value if the write fails', async () => {
     allowLoggedErrors();
     const app = await renderCard();
     app.sqlDriver.setWritesFailing(true);
@@ -144,6 +172,15 @@ describe('the switch', () => {
     await pressControl('switch', 'Monitoring');
 
     expect(getSwitch()).toBeChecked();
+  });
+
+  test('reports a failed write', async () => {
+    allowLoggedErrors();
+    const app = await renderCard();
+    app.sqlDriver.setWritesFailing(true);
+
+    await pressControl('switch', 'Monitoring');
+
     expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
   });
 });
@@ -194,12 +231,19 @@ describe('a tap on the alert', () => {
     };
   }
 
-  test('opens the card and centres the map on its place', async () => {
+  test('opens the card', async () => {
     const { tapAlert } = await renderAlert();
 
     await tapAlert();
 
     expect(queryCardTitle()).toBeOnTheScreen();
+  });
+
+  test('centres the map on its place', async () => {
+    const { tapAlert } = await renderAlert();
+
+    await tapAlert();
+
     expect(getMapProps().region).toMatchObject({ lat: 51.5, lon: -0.12 });
   });
 
@@ -235,4 +279,12 @@ describe('a tap on the alert', () => {
     expect(getMapProps().pins).toEqual([]);
     expect(queryCardTitle()).toBeNull();
   });
+});
+
+test('the hours on the card cannot wrap after the dash', async () => {
+  const hours = { activeStartTime: '09:00', activeEndTime: '17:00' };
+
+  await renderCard({ locationTasks: [buildLocationTask(hours)] });
+
+  expect(screen.getByText('09:00–\u206017:00')).toBeOnTheScreen();
 });

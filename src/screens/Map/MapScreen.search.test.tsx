@@ -137,8 +137,53 @@ describe('a name', () => {
   });
 });
 
+test('a pasted link names the place', async () => {
+  await renderSearch();
+  await searchPlaces('https://www.google.com/maps/place/Clock+Tower/@47.07,15.44,17z');
+
+  await pressButton(/^Clock Tower/);
+
+  expect(screen.getByLabelText('Place name')).toHaveDisplayValue('Clock Tower');
+});
+
+describe('the Search key', () => {
+  function pressSearchKey() {
+    return performAction(() => fireEvent(screen.getByLabelText('Search places'), 'submitEditing'));
+  }
+
+  test.each(['graz', '47.07, 15.44'])('opens the only result for "%s"', async text => {
+    await renderSearch();
+    await searchPlaces(text);
+
+    await pressSearchKey();
+
+    expect(getMapProps().pins).toMatchObject([{ latitude: 47.07, longitude: 15.44 }]);
+  });
+
+  test('leaves several results on screen', async () => {
+    await renderSearch({ locationTasks: [buildLocationTask({ placeName: 'Graz station' })] });
+    await searchPlaces('graz');
+
+    await pressSearchKey();
+
+    expect(screen.getByText('Styria, Austria')).toBeOnTheScreen();
+  });
+
+  test('waits for the reply to the latest query', async () => {
+    const app = await renderSearch();
+    await searchPlaces('graz');
+    const sendReply = deferNextReply(jest.spyOn(app.placeLookup, 'search'));
+    await searchPlaces('linz');
+
+    await pressSearchKey();
+    await sendReply([LINZ]);
+
+    expect(screen.getByLabelText('Place name')).toHaveDisplayValue('Linz');
+  });
+});
+
 describe('without a connection', () => {
-  test('the message replaces the results of the lookup, but not saved places', async () => {
+  test('a message says that search needs one', async () => {
     const app = await renderSearch({
       locationTasks: [buildLocationTask({ placeName: 'Graz station' })],
     });
@@ -147,6 +192,16 @@ describe('without a connection', () => {
     await searchPlaces('graz');
 
     expect(screen.getByText('Search needs a connection')).toBeOnTheScreen();
+  });
+
+  test('only saved places are found', async () => {
+    const app = await renderSearch({
+      locationTasks: [buildLocationTask({ placeName: 'Graz station' })],
+    });
+    await performAction(() => app.connectivity.setOnline(false));
+
+    await searchPlaces('graz');
+
     expect(screen.getByRole('button', { name: /Graz/ })).toHaveAccessibleName(/^Graz station/);
   });
 
@@ -196,12 +251,19 @@ test.each([
 });
 
 describe('a geo link', () => {
-  test('with a point opens the editor there, named by its label', async () => {
+  test('with a label names the place', async () => {
     const app = await renderApp();
 
     await performAction(() => app.linkService.openUrl('geo:0,0?q=47.07,15.44(Clock+Tower)'));
 
     expect(screen.getByLabelText('Place name')).toHaveDisplayValue('Clock Tower');
+  });
+
+  test('with a point opens the editor there', async () => {
+    const app = await renderApp();
+
+    await performAction(() => app.linkService.openUrl('geo:0,0?q=47.07,15.44(Clock+Tower)'));
+
     expect(getMapProps().pins).toMatchObject([{ latitude: 47.07, longitude: 15.44 }]);
   });
 

@@ -39,6 +39,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   const isEmpty = useAppSelector(state => selectLocationTasks(state).length === 0);
   const [mapAvailability] = useState(() => deviceInfo.getMapAvailability());
   const [query, setQuery] = useState('');
+  const [isQuerySubmitted, setIsQuerySubmitted] = useState(false);
   const [isListChosen, setIsListChosen] = useState(false);
   const [padding, setPadding] = useState({ top: 0, bottom: 0 });
   const isVisible = useIsScreenVisible();
@@ -50,9 +51,14 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   const isMapShown = isMapAvailable && !isListChosen;
   const isSearching = query.trim() !== '';
 
+  function changeQuery(text: string): void {
+    setQuery(text);
+    setIsQuerySubmitted(false);
+  }
+
   function closeSearch(): void {
     Keyboard.dismiss();
-    setQuery('');
+    changeQuery('');
   }
 
   function closeSearchAndCard(): void {
@@ -97,7 +103,11 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   }
 
   useAndroidBack(isSearching || selected !== undefined || isListChosen, closeTopLayer);
-  useMapRequests({ onSelect: zoomToLocationTask, onAdd: openNewPlace, onSearch: setQuery });
+  useMapRequests({ onSelect: zoomToLocationTask, onAdd: openNewPlace, onSearch: changeQuery });
+
+  const buttons = (
+    <MapButtons camera={camera} locator={locator} isMapShown={isMapShown} onAdd={openNewPlace} />
+  );
 
   return (
     <View style={[styles.screen, { paddingBottom: clearance }]}>
@@ -114,10 +124,14 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
       )}
       <MapSearchBar
         query={query}
-        onChangeQuery={setQuery}
+        onChangeQuery={changeQuery}
+        onSubmit={() => setIsQuerySubmitted(true)}
         isListShown={!isMapShown}
         onToggleList={isMapAvailable ? toggleList : undefined}
-      />
+      >
+        {/* A button that floated above the list would cover a row's switch. */}
+        {!isMapShown && !isSearching && buttons}
+      </MapSearchBar>
       {!isMapShown && !isSearching && (
         <LocationTaskList
           mapAvailability={mapAvailability}
@@ -135,6 +149,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
         {isSearching && (
           <SearchResults
             text={query}
+            isSubmitted={isQuerySubmitted}
             origin={getRegionCenter(camera.region ?? DEFAULT_MAP_REGION)}
             isMapAvailable={isMapAvailable}
             onSelect={zoomToLocationTask}
@@ -145,14 +160,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
       {!isSearching && (
         <MapOverlay
           banner={<MapBanner locator={locator} isCardOpen={selected !== undefined} />}
-          buttons={
-            <MapButtons
-              camera={camera}
-              locator={locator}
-              isMapShown={isMapShown}
-              onAdd={openNewPlace}
-            />
-          }
+          buttons={isMapShown && buttons}
           onPaddingChange={setPadding}
         >
           {isEmpty && isMapShown && <EmptyMapHint />}

@@ -5,6 +5,7 @@ import {
   describeDistance,
   formatRadius,
   joinPhrases,
+  preventTimeRangeBreaks,
 } from '../../domain/locationTaskFormat';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectMonitoringStatus, selectRecentPosition } from '../../redux/monitoringSelectors';
@@ -31,7 +32,9 @@ export function useLocationTaskLabels(locationTask: LocationTask): LocationTaskL
       position && describeDistance(getDistanceM(position, locationTask)),
       `${formatRadius(locationTask.radiusM)} circle`,
     ]),
-    alertWindowText: describeAlertWindow(locationTask, today, uses24HourClock),
+    alertWindowText: preventTimeRangeBreaks(
+      describeAlertWindow(locationTask, today, uses24HourClock),
+    ),
     statusText: describeStatus(locationTask, status, { nowMs, uses24HourClock }),
   };
 }

@@ -4,15 +4,13 @@ import { shallowEqual } from 'react-redux';
 import { Card } from '../../components/cards/Card';
 import { CardRow, LinkRow } from '../../components/cards/CardRow';
 import { Section } from '../../components/cards/Section';
-import { OptionDialog, type Option } from '../../components/dialogs/OptionDialog';
-import type { LocationTask } from '../../domain/locationTask';
-import { sortByPlaceName } from '../../domain/locationTaskOrder';
+import { OptionDialog } from '../../components/dialogs/OptionDialog';
+import { listPlaceOptions, selectPlaceRowContent } from '../../components/fields/placeSelection';
 import { formatNumber } from '../../domain/numberFormat';
 import type { Task } from '../../domain/task';
 import { DETAILS_RULE } from '../../domain/textLimits';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectLocationTasks } from '../../redux/slices/locationTasksSlice';
-import { selectPlaceRowContent } from './placeRowContent';
 
 const LINKED_TASK_FOOTNOTE = `The title and note are this place’s task details, up to ${formatNumber(DETAILS_RULE.maxLength)} characters together.`;
 
@@ -20,16 +18,6 @@ interface PlaceSectionProps {
   task: Task;
   locationTaskId: string | null;
   onChange(locationTaskId: string | null): void;
-}
-
-/** The first line of the details tells apart two location tasks with one name. */
-function listPlaceOptions(locationTasks: LocationTask[]): Option<string | null>[] {
-  const options = sortByPlaceName(locationTasks).map(({ id, placeName, details }) => ({
-    value: id,
-    label: placeName,
-    description: details === '' ? undefined : details.split('\n')[0],
-  }));
-  return [{ value: null, label: 'No place' }, ...options];
 }
 
 export function PlaceSection({ task, locationTaskId, onChange }: PlaceSectionProps): ReactNode {

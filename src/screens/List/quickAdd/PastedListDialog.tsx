@@ -1,21 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/controls/Button';
 import { Checkmark } from '../../../components/controls/Checkmark';
 import { Dialog } from '../../../components/dialogs/Dialog';
+import { useOptionDialogProps } from '../../../components/dialogs/OptionDialog';
 import { Banner } from '../../../components/feedback/Banner';
+import { listPlaceOptions } from '../../../components/fields/placeSelection';
+import { isPermissionRefusal } from '../../../domain/monitoringStatus';
 import { formatCount, formatNumber } from '../../../domain/numberFormat';
 import {
   MAX_PASTED_LINE_COUNT,
   type PastedItem,
   type PastedListResult,
 } from '../../../domain/pastedList';
-import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { WRITE_ERROR } from '../../../hooks/useCommit';
+import { selectLocationTasks } from '../../../redux/slices/locationTasksSlice';
 import { addTasksWithUndo } from '../../../redux/thunks/taskThunks';
 import { SPACING } from '../../../theme/tokens';
 import { logError } from '../../../utils/errors';
+import { PastedListPlaceRow } from './PastedListPlaceRow';
 
 const MAX_PREVIEW_COUNT = 50;
 
@@ -50,15 +56,29 @@ function PreviewRow({ title, done }: PastedItem): ReactNode {
 
 export function PastedListDialog({ list, onAdd, onClose }: PastedListDialogProps): ReactNode {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const locationTasks = useAppSelector(selectLocationTasks);
   const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const [locationTaskId, setLocationTaskId] = useState<string | null>(null);
+  const [isChoosingPlace, setIsChoosingPlace] = useState(false);
+  const placeDialogProps = useOptionDialogProps({
+    title: 'Remind me at',
+    options: listPlaceOptions(locationTasks),
+    value: locationTaskId,
+    onSelect: setLocationTaskId,
+    onClose: () => setIsChoosingPlace(false),
+  });
 
   // A failure shows in the dialog, because a toast would appear behind it.
   async function addItems(items: PastedItem[]): Promise<void> {
     setStatus('saving');
     try {
-      await dispatch(addTasksWithUndo(items));
+      const refused = await dispatch(addTasksWithUndo(items, locationTaskId));
       onAdd();
       onClose();
+      if (refused && isPermissionRefusal(refused.refusal)) {
+        navigation.navigate('Permissions');
+      }
     } catch (error) {
       logError('addTasksWithUndo', error);
       setStatus('failed');
@@ -77,6 +97,11 @@ export function PastedListDialog({ list, onAdd, onClose }: PastedListDialogProps
     );
   }
 
+  if (isChoosingPlace) {
+    return <Dialog {...placeDialogProps} />;
+  }
+
+  const canChoosePlace = locationTasks.length > 0 && list.items.some(item => !item.done);
   const hiddenCount = list.items.length - MAX_PREVIEW_COUNT;
   return (
     <Dialog
@@ -94,6 +119,12 @@ export function PastedListDialog({ list, onAdd, onClose }: PastedListDialogProps
       }
     >
       {status === 'failed' && <Banner tone="error" {...WRITE_ERROR} />}
+      {canChoosePlace && (
+        <PastedListPlaceRow
+          locationTaskId={locationTaskId}
+          onPress={() => setIsChoosingPlace(true)}
+        />
+      )}
       {list.items.slice(0, MAX_PREVIEW_COUNT).map((item, index) => (
         <PreviewRow key={index} {...item} />
       ))}

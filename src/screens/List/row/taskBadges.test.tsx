@@ -4,6 +4,7 @@ import {
   buildSchedule,
   buildTask,
   OUTSIDE_POSITION,
+  POST_OFFICE_POINT,
   TODAY,
 } from '../../../../test/factories';
 import { getRow } from '../../../../test/listScreen';
@@ -13,6 +14,8 @@ import { POSITION_MAX_AGE_MS } from '../../../redux/monitoringSelectors';
 describe('the place badge', () => {
   test.each([
     ['3.3 km', {}, {}],
+    ['From Thu 14 Jan', { activeFromDate: '2027-01-14' }, {}],
+    ['3.3 km', { activeFromDate: TODAY }, {}],
     ['Alerts off', { monitoring: false }, {}],
     ['Alerts not working', {}, { locationServicesEnabled: false }],
     ['Alerts may be late', {}, { backgroundRestricted: true }],
@@ -26,6 +29,15 @@ describe('the place badge', () => {
     expect(getRow('Collect parcel')).toHaveAccessibleName(
       `Collect parcel, Bring photo ID, Post Office, ${detail}`,
     );
+  });
+
+  test('says "Right here" at the pin', async () => {
+    await renderApp({
+      locationTasks: [buildLocationTask()],
+      position: { ...POST_OFFICE_POINT, accuracyM: 10 },
+    });
+
+    expect(getRow('Collect parcel')).toHaveAccessibleName(/Post Office, Right here$/);
   });
 
   test('drops the distance when the position is no longer recent', async () => {

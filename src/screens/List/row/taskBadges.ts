@@ -5,10 +5,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { BadgeProps } from '../../../components/Badge';
-import { formatRelativeDate, formatTime } from '../../../domain/dateFormat';
+import { formatInlineDate, formatRelativeDate, formatTime } from '../../../domain/dateFormat';
 import { getDistanceM } from '../../../domain/geo';
 import type { LocationTask } from '../../../domain/locationTask';
-import { formatDistance } from '../../../domain/numberFormat';
+import { describeShortDistance } from '../../../domain/locationTaskFormat';
 import { describeRule } from '../../../domain/recurrenceSummary';
 import type { Task } from '../../../domain/task';
 import { selectMonitoringStatus, selectRecentPosition } from '../../../redux/monitoringSelectors';
@@ -19,17 +19,25 @@ import { selectSchedule } from '../../../redux/slices/schedulesSlice';
 import type { RootState } from '../../../redux/store';
 import type { Tone } from '../../../theme/tones';
 
+/** The date from which the location task alerts, if that is in the future, or else its distance. */
+function selectActiveDetail(state: RootState, locationTask: LocationTask): string | undefined {
+  const { activeFromDate } = locationTask;
+  const today = selectToday(state);
+  if (activeFromDate !== null && activeFromDate > today) {
+    return `From ${formatInlineDate(activeFromDate, today)}`;
+  }
+  const position = selectRecentPosition(state);
+  return position ? describeShortDistance(getDistanceM(position, locationTask)) : undefined;
+}
+
 function selectLocationBadge(state: RootState, task: Task, locationTask: LocationTask): BadgeProps {
   const badge = { label: locationTask.placeName, icon: MapPin };
   if (task.done) {
     return badge;
   }
   switch (selectMonitoringStatus(state, locationTask.id)) {
-    case 'active': {
-      const position = selectRecentPosition(state);
-      const distance = position ? formatDistance(getDistanceM(position, locationTask)) : undefined;
-      return { ...badge, tone: 'primary', detail: distance };
-    }
+    case 'active':
+      return { ...badge, tone: 'primary', detail: selectActiveDetail(state, locationTask) };
     case 'background-restricted':
       return { ...badge, tone: 'warning', detail: 'Alerts may be late' };
     case 'registering':

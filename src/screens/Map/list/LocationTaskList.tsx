@@ -12,11 +12,9 @@ import { formatCount } from '../../../domain/numberFormat';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import type { MapAvailability } from '../../../platform/deviceInfo/DeviceInfo';
 import { selectLocationTasks } from '../../../redux/slices/locationTasksSlice';
-import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
+import { SPACING } from '../../../theme/tokens';
 import type { MapPadding } from '../MapOverlay';
 import { LocationTaskRow } from './LocationTaskRow';
-
-const ADD_BUTTON_CLEARANCE = TOUCH_TARGET + SPACING.xxl;
 
 const ADD_PLACE_HINT = 'To add a place, search for it, or tap + when you are there.';
 
@@ -73,10 +71,7 @@ export function LocationTaskList({
             message={isMapAvailable ? ADD_PLACE_HINT : 'Your place reminders will be listed here.'}
           />
         }
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: padding.bottom + ADD_BUTTON_CLEARANCE },
-        ]}
+        contentContainerStyle={[styles.content, { paddingBottom: padding.bottom + SPACING.sm }]}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

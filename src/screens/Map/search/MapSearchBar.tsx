@@ -7,19 +7,26 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { SearchField } from '../../../components/fields/SearchField';
 import { SPACING } from '../../../theme/tokens';
 
+export const SEARCH_BAR_BUTTON_DIAMETER = 52;
+
 interface MapSearchBarProps {
   query: string;
   onChangeQuery(query: string): void;
+  onSubmit(): void;
   isListShown: boolean;
   /** Omit it when there is no map to switch to. */
   onToggleList?(): void;
+  /** A button after the field. */
+  children?: ReactNode;
 }
 
 export function MapSearchBar({
   query,
   onChangeQuery,
+  onSubmit,
   isListShown,
   onToggleList,
+  children,
 }: MapSearchBarProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
@@ -28,14 +35,16 @@ export function MapSearchBar({
         placeholder="Search places"
         query={query}
         onChangeQuery={onChangeQuery}
+        onSubmit={onSubmit}
         style={styles.field}
       />
+      {children}
       {onToggleList && (
         <IconButton
           variant="floating"
           icon={isListShown ? MapIcon : List}
           accessibilityLabel={isListShown ? 'Show map' : 'Show list'}
-          diameter={52}
+          diameter={SEARCH_BAR_BUTTON_DIAMETER}
           onPress={onToggleList}
         />
       )}

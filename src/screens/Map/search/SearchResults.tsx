@@ -1,38 +1,49 @@
-import Crosshair from 'lucide-react-native/icons/crosshair';
-import MapPinCheck from 'lucide-react-native/icons/map-pin-check-inside';
-import type { ReactNode } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '../../../components/cards/Card';
-import { LinkRow } from '../../../components/cards/CardRow';
+import { CardRow, LinkRow } from '../../../components/cards/CardRow';
 import type { GeoPoint } from '../../../domain/geo';
-import { splitTitle } from '../../../domain/linkedTaskText';
-import type { LocationTask } from '../../../domain/locationTask';
-import { formatCoordinates, joinPhrases } from '../../../domain/locationTaskFormat';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectLocationTasks } from '../../../redux/slices/locationTasksSlice';
 import { SPACING } from '../../../theme/tokens';
-import { LookupResults } from './LookupResults';
+import { createLookupRow, createPointRow, createSavedRow, type ResultHandlers } from './resultRows';
 import { SearchMessage } from './SearchMessage';
-import { findSavedMatches, parseSearchQuery, type NewPlace } from './searchQuery';
+import { findSavedMatches, parseSearchQuery } from './searchQuery';
+import { usePlaceSearch } from './usePlaceSearch';
 
-interface SearchResultsProps {
+interface SearchResultsProps extends ResultHandlers {
   text: string;
+  /** The keyboard's Search key was pressed for `text`, so a single result opens by itself. */
+  isSubmitted: boolean;
   /** Closer results rank higher. */
   origin: GeoPoint;
   isMapAvailable: boolean;
-  onSelect(locationTask: LocationTask): void;
-  onAdd(newPlace: NewPlace, zoom?: number): void;
 }
 
 export function SearchResults({
   text,
+  isSubmitted,
   origin,
   isMapAvailable,
-  onSelect,
-  onAdd,
+  ...handlers
 }: SearchResultsProps): ReactNode {
   const savedMatches = findSavedMatches(useAppSelector(selectLocationTasks), text, origin);
   const query = parseSearchQuery(text);
+  const { reply, isStale } = usePlaceSearch(query.type === 'name' ? query.name : null, origin);
+  const rows = [
+    ...savedMatches.map(locationTask => createSavedRow(locationTask, handlers)),
+    ...(query.type === 'point' ? [createPointRow(query.newPlace, handlers)] : []),
+    ...(Array.isArray(reply) ? reply.map(result => createLookupRow(result, handlers)) : []),
+  ];
+  const shouldOpenResult = isSubmitted && !isStale && rows.length === 1;
+  const openResult = useEffectEvent(() => rows[0].onPress());
+
+  useEffect(() => {
+    if (shouldOpenResult) {
+      openResult();
+    }
+  }, [shouldOpenResult]);
 
   return (
     <Card isFloating style={styles.card}>
@@ -41,37 +52,14 @@ export function SearchResults({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       >
-        {savedMatches.map(locationTask => (
-          <LinkRow
-            key={locationTask.id}
-            icon={MapPinCheck}
-            tone="primary"
-            title={locationTask.placeName}
-            subtitle={joinPhrases(['Saved place', splitTitle(locationTask.details).title])}
-            onPress={() => onSelect(locationTask)}
-          />
+        {rows.map((row, index) => (
+          <LinkRow key={index} {...row} />
         ))}
-        {query.type === 'point' && (
-          <LinkRow
-            icon={Crosshair}
-            tone="primary"
-            title={query.newPlace.placeName ?? 'Add a reminder at this spot'}
-            subtitle={formatCoordinates(query.newPlace.point)}
-            onPress={() => onAdd(query.newPlace)}
-          />
-        )}
+        {reply === 'pending' && <CardRow icon={Search} title="Searching…" />}
+        {reply === 'unreachable' && <SearchMessage problem="offline" />}
         {query.type === 'unusable' && <SearchMessage problem={query.problem} />}
-        {query.type === 'name' && (
-          <LookupResults
-            name={query.name}
-            origin={origin}
-            noMatchMessage={
-              savedMatches.length === 0 && (
-                <SearchMessage problem={isMapAvailable ? 'no-match' : 'no-match-without-map'} />
-              )
-            }
-            onAdd={onAdd}
-          />
+        {query.type === 'name' && Array.isArray(reply) && rows.length === 0 && (
+          <SearchMessage problem={isMapAvailable ? 'no-match' : 'no-match-without-map'} />
         )}
       </ScrollView>
     </Card>

@@ -1,6 +1,7 @@
 import {
   getCoordinateInputHint,
   getGeoQueryText,
+  getMapLinkName,
   parseCoordinates,
   type CoordinateError,
   type CoordinateInputHint,
@@ -28,7 +29,8 @@ export function parseSearchQuery(text: string): SearchQuery {
   const result = parseCoordinates(text);
   const geoQueryText = getGeoQueryText(text) ?? undefined;
   if (!('error' in result)) {
-    return { type: 'point', newPlace: { point: result, placeName: geoQueryText } };
+    const placeName = geoQueryText ?? getMapLinkName(text) ?? undefined;
+    return { type: 'point', newPlace: { point: result, placeName } };
   }
   if (result.error !== 'no-coordinates') {
     return { type: 'unusable', problem: result.error };

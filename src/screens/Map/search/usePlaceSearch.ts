@@ -12,16 +12,22 @@ const SEARCH_TIMEOUT_MS = 10 * SECOND_MS;
 
 type SearchReply = PlaceResult[] | 'pending' | 'unreachable';
 
-/** The previous reply stays until the next one arrives, so the results do not flicker. */
-export function usePlaceSearch(name: string, origin: GeoPoint): SearchReply {
+interface PlaceSearch {
+  reply: SearchReply;
+  /** The previous reply stays until the next one arrives, so the results do not flicker. */
+  isStale: boolean;
+}
+
+/** A null `name` has no results. */
+export function usePlaceSearch(name: string | null, origin: GeoPoint): PlaceSearch {
   const { clock, placeLookup } = useDependencies();
   const isOnline = useAppSelector(selectIsOnline);
-  const [reply, setReply] = useState<SearchReply>('pending');
+  const [latest, setLatest] = useState<{ name: string; reply: SearchReply } | null>(null);
 
   // An effect event, so that panning the map does not reorder the results on screen.
-  const requestReply = useEffectEvent(async (): Promise<SearchReply> => {
+  const requestReply = useEffectEvent(async (searchText: string): Promise<SearchReply> => {
     try {
-      return await applyTimeout(placeLookup.search(name, origin), SEARCH_TIMEOUT_MS, clock);
+      return await applyTimeout(placeLookup.search(searchText, origin), SEARCH_TIMEOUT_MS, clock);
     } catch (error) {
       logError('PlaceLookup.search', error);
       return 'unreachable';
@@ -30,13 +36,18 @@ export function usePlaceSearch(name: string, origin: GeoPoint): SearchReply {
 
   useEffect(() => {
     let isLatest = true;
-    if (isOnline) {
-      requestReply().then(nextReply => isLatest && setReply(nextReply));
+    if (isOnline && name !== null) {
+      requestReply(name).then(reply => isLatest && setLatest({ name, reply }));
     }
     return () => {
       isLatest = false;
     };
   }, [isOnline, name]);
 
-  return isOnline ? reply : 'unreachable';
+  if (name === null) {
+    return { reply: [], isStale: false };
+  }
+  return isOnline
+    ? { reply: latest?.reply ?? 'pending', isStale: latest?.name !== name }
+    : { reply: 'unreachable', isStale: false };
 }

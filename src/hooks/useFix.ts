@@ -1,16 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { showErrorToast } from '../../components/feedback/ErrorToast';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppDispatch } from '../../hooks/useAppStore';
-import { useCommit } from '../../hooks/useCommit';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
-import { useSystemSettings } from '../../hooks/useSystemSettings';
-import { retryRegistrations } from '../../redux/thunks/diagnosticsThunks';
-import { requestPermission } from '../../redux/thunks/monitoringThunks';
-import type { Problem } from './DiagnosticCheck';
+import { showErrorToast } from '../components/feedback/ErrorToast';
+import type { SystemSettingsPage } from '../platform/permissions/PermissionService';
+import { retryRegistrations } from '../redux/thunks/diagnosticsThunks';
+import { requestPermission } from '../redux/thunks/monitoringThunks';
+import { useAnnouncement } from './useAnnouncement';
+import { useAppDispatch } from './useAppStore';
+import { useCommit } from './useCommit';
+import { useExclusiveAction } from './useExclusiveAction';
+import { useSystemSettings } from './useSystemSettings';
 
 const BLOCKED_PROMPT_TEXT = 'Your phone won’t ask again. Allow them in its settings.';
+
+export type Fix =
+  | { type: 'permissionFlow' }
+  | { type: 'notificationPrompt' }
+  | { type: 'retry' }
+  | { type: 'systemSettings'; page: SystemSettingsPage };
 
 interface FixAction {
   label: string;
@@ -20,7 +26,7 @@ interface FixAction {
 }
 
 /** Returns the button that fixes a problem, and the instruction to show with it. */
-export function useFix({ fix, instruction }: Problem): FixAction {
+export function useFix(fix: Fix, instruction?: string): FixAction {
   const dispatch = useAppDispatch();
   const commit = useCommit();
   const navigation = useNavigation();

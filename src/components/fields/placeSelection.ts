@@ -1,11 +1,13 @@
-import { MONITORING_MESSAGES } from '../../components/feedback/monitoringMessages';
-import { MAX_MONITORED_COUNT } from '../../domain/locationTask';
+import { MAX_MONITORED_COUNT, type LocationTask } from '../../domain/locationTask';
+import { sortByPlaceName } from '../../domain/locationTaskOrder';
 import { canAlert, isMonitoringFailure } from '../../domain/monitoringStatus';
 import type { Task } from '../../domain/task';
 import { selectMonitoredCount, selectMonitoringStatus } from '../../redux/monitoringSelectors';
 import { selectLocationTask, selectLocationTasks } from '../../redux/slices/locationTasksSlice';
 import type { RootState } from '../../redux/store';
 import type { Tone } from '../../theme/tones';
+import type { Option } from '../dialogs/OptionDialog';
+import { MONITORING_MESSAGES } from '../feedback/monitoringMessages';
 
 interface PlaceRowContent {
   title: string;
@@ -13,10 +15,20 @@ interface PlaceRowContent {
   tone?: Tone;
 }
 
+/** The first line of the details tells apart two location tasks with one name. */
+export function listPlaceOptions(locationTasks: LocationTask[]): Option<string | null>[] {
+  const options = sortByPlaceName(locationTasks).map(({ id, placeName, details }) => ({
+    value: id,
+    label: placeName,
+    description: details === '' ? undefined : details.split('\n')[0],
+  }));
+  return [{ value: null, label: 'No place' }, ...options];
+}
+
 /** Names the location task that the draft of `task` refers to, and says whether it will alert. */
 export function selectPlaceRowContent(
   state: RootState,
-  task: Task,
+  task: Pick<Task, 'done' | 'locationTaskId'>,
   locationTaskId: string | null,
 ): PlaceRowContent {
   const locationTask = selectLocationTask(state, locationTaskId);
