@@ -84,16 +84,16 @@ test('a new user pins a place, grants the permissions, is alerted and completes 
   });
 
   await test.step('arrive, and open the card from the alert', async () => {
-    await preview.arriveAt('Library');
+    await preview.enterRegion('Library');
     await preview.notifications.getByText('Return the books').click();
     await expect(phone.getByRole('heading', { name: 'Library' })).toBeVisible();
     await expect(monitoringSwitch).toBeChecked();
   });
 
   await test.step('come back later, and press Done', async () => {
-    await preview.leavePlace('Library');
+    await preview.exitRegion('Library');
     await preview.advanceClock(HOUR_MS);
-    await preview.arriveAt('Library');
+    await preview.enterRegion('Library');
     await preview.notifications.getByRole('button', { name: 'Done' }).click();
     await expect(monitoringSwitch).not.toBeChecked();
     await expect(preview.widget.getByText('All clear')).toBeVisible();

@@ -12,7 +12,7 @@ test('keeps a change made on the widget after a restart', async ({ preview }) =>
 
 test('posts a scheduled notification when the clock passes its time', async ({ preview }) => {
   await preview.open({ data: 'sample' });
-  await preview.arriveAt('Post Office');
+  await preview.enterRegion('Post Office');
   await preview.notifications.getByRole('button', { name: 'Snooze 1 h' }).click();
   await expect(preview.notifications).toBeHidden();
 

@@ -48,8 +48,8 @@ export async function renderLocationTaskEditor(options?: DeviceOptions): Promise
 }
 
 /** Makes the next call of a spied method wait, and returns the function that answers it. */
-export function deferNextReply(spy: jest.SpyInstance): (reply: unknown) => Promise<void> {
-  let resolveReply: (reply: unknown) => void;
-  spy.mockReturnValueOnce(new Promise(resolve => (resolveReply = resolve)));
-  return reply => performAction(() => resolveReply(reply));
+export function deferNextResponse(spy: jest.SpyInstance): (response: unknown) => Promise<void> {
+  let resolveResponse: (response: unknown) => void;
+  spy.mockReturnValueOnce(new Promise(resolve => (resolveResponse = resolve)));
+  return response => performAction(() => resolveResponse(response));
 }

@@ -22,7 +22,7 @@ const PARCEL = buildPostOffice({
   activeEndTime: '17:00',
 });
 
-async function openNewPlace(preview: Preview, options: OpenOptions): Promise<void> {
+async function openNewLocationTask(preview: Preview, options: OpenOptions): Promise<void> {
   await openMap(preview, { data: {}, ...options });
   await pressButton(preview, 'Add a place reminder');
 }
@@ -35,7 +35,7 @@ export const states: ScreenState[] = [
   {
     name: 'location-task-edit-new',
     async arrange(preview) {
-      await openNewPlace(preview, {});
+      await openNewLocationTask(preview, {});
       await expect(preview.phone.getByRole('textbox', { name: 'Place name' })).not.toBeEmpty();
     },
   },
@@ -76,7 +76,7 @@ export const states: ScreenState[] = [
   {
     name: 'location-task-edit-limit',
     async arrange(preview) {
-      await openNewPlace(preview, {
+      await openNewLocationTask(preview, {
         data: { locationTasks: buildLocationTasks(20) },
         isOnline: false,
       });
@@ -86,7 +86,7 @@ export const states: ScreenState[] = [
   {
     name: 'location-task-edit-no-map',
     arrange: preview =>
-      openNewPlace(preview, { mapAvailability: 'no-play-services', isOnline: false }),
+      openNewLocationTask(preview, { mapAvailability: 'no-play-services', isOnline: false }),
   },
   {
     name: 'location-task-edit-delete',

@@ -13,7 +13,7 @@ async function openTask(
   await expect(preview.phone.getByRole('textbox', { name: 'Title' })).toBeVisible();
 }
 
-async function retitleTask(preview: Preview, title: string): Promise<void> {
+async function setTaskTitle(preview: Preview, title: string): Promise<void> {
   await openTask(preview, 'Buy milk');
   await preview.phone.getByRole('textbox', { name: 'Title' }).fill(title);
 }
@@ -27,10 +27,10 @@ export const states: ScreenState[] = [
       await preview.phone.getByRole('switch', { name: 'Remind me' }).click();
     },
   },
-  { name: 'task-edit-blank-title', arrange: preview => retitleTask(preview, '') },
+  { name: 'task-edit-blank-title', arrange: preview => setTaskTitle(preview, '') },
   {
     name: 'task-edit-over-limit',
-    arrange: preview => retitleTask(preview, 'Buy milk, eggs and bread. '.repeat(8)),
+    arrange: preview => setTaskTitle(preview, 'Buy milk, eggs and bread. '.repeat(8)),
   },
   {
     name: 'task-edit-date-picker',
@@ -76,7 +76,7 @@ export const states: ScreenState[] = [
   {
     name: 'task-edit-discard',
     async arrange(preview) {
-      await retitleTask(preview, 'Buy oat milk');
+      await setTaskTitle(preview, 'Buy oat milk');
       await preview.phone.getByRole('button', { name: 'Cancel' }).click();
     },
   },
@@ -84,7 +84,7 @@ export const states: ScreenState[] = [
     name: 'task-edit-saving',
     async arrange(preview) {
       const saveButton = preview.phone.getByRole('button', { name: 'Save', exact: true });
-      await retitleTask(preview, 'Buy oat milk');
+      await setTaskTitle(preview, 'Buy oat milk');
       await preview.setFault('databaseStall', true);
       await saveButton.click();
       await expect(saveButton).toHaveAttribute('aria-busy', 'true');
@@ -93,7 +93,7 @@ export const states: ScreenState[] = [
   {
     name: 'task-edit-write-error',
     async arrange(preview) {
-      await retitleTask(preview, 'Buy oat milk');
+      await setTaskTitle(preview, 'Buy oat milk');
       await preview.setFault('writeFailure', true);
       await preview.phone.getByRole('button', { name: 'Save', exact: true }).click();
       await expect(preview.phone.getByText('That didn’t save')).toBeVisible();

@@ -44,7 +44,7 @@ export const states: ScreenState[] = [
     name: 'widget-alert',
     async arrange(preview) {
       await showWidgets(preview, 'sample');
-      await preview.arriveAt('Post Office');
+      await preview.enterRegion('Post Office');
       await expect(preview.notifications).toBeVisible();
     },
   },

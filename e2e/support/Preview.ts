@@ -83,12 +83,12 @@ export class Preview {
     await this.phone.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
   }
 
-  async arriveAt(placeName: string): Promise<void> {
+  async enterRegion(placeName: string): Promise<void> {
     await this.selectOption('Saved place', placeName);
     await this.pressButton('Arrive');
   }
 
-  async leavePlace(placeName: string): Promise<void> {
+  async exitRegion(placeName: string): Promise<void> {
     await this.selectOption('Saved place', placeName);
     await this.pressButton('Leave');
   }

@@ -3,7 +3,7 @@ import { getInstantMs, getLocalDate } from './localTime';
 import type { AlertWindow } from './locationTask';
 
 const MIDNIGHT = '00:00';
-/** A user who chose a day but no hours does not expect to be woken as it starts. */
+/** A window with no hours opens at midnight, when the user is probably asleep. */
 const WHOLE_DAY_ALERT_TIME = '09:00';
 
 /** Returns the first instant at or after `instantMs` that is inside the window. */

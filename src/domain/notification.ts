@@ -39,9 +39,9 @@ export function listNotificationActions(target: NotificationTarget): Notificatio
   if (target.type === 'none') {
     return [];
   }
-  const hasSeveralTasks = target.type === 'locationTask' && target.taskIds.length > 1;
+  const hasMultipleTasks = target.type === 'locationTask' && target.taskIds.length > 1;
   return [
-    { id: 'done', label: hasSeveralTasks ? 'All done' : 'Done' },
+    { id: 'done', label: hasMultipleTasks ? 'All done' : 'Done' },
     { id: 'snooze', label: 'Snooze 1 h' },
   ];
 }

@@ -11,7 +11,7 @@ const UPCOMING_OCCURRENCE_COUNT = 35;
 const MAX_CURSOR_LEAD_DAYS = 2;
 
 export interface OccurrencePlan {
-  /** The owed occurrences followed by the upcoming ones, in date order. */
+  /** The due occurrences followed by the upcoming ones, in date order. */
   occurrences: PlannedOccurrence[];
   lastGeneratedDate: string;
 }
@@ -41,14 +41,14 @@ export function planOccurrences(schedule: Schedule, localDateTime: string): Occu
   const cursor = getCursor(schedule, today);
   const dueThroughDate = time >= schedule.addTime ? today : addDays(today, -1);
 
-  const owedDates = listLatestOccurrences(schedule, dueThroughDate, MAX_CATCH_UP_COUNT).filter(
+  const dueDates = listLatestOccurrences(schedule, dueThroughDate, MAX_CATCH_UP_COUNT).filter(
     date => date > cursor,
   );
-  const lastGeneratedDate = owedDates.at(-1) ?? cursor;
+  const lastGeneratedDate = dueDates.at(-1) ?? cursor;
 
   // The last MAX_CATCH_UP_COUNT dates only supply `visibleUntil`.
   const laterCount = UPCOMING_OCCURRENCE_COUNT + MAX_CATCH_UP_COUNT;
-  const dates = [...owedDates, ...listOccurrences(schedule, lastGeneratedDate, laterCount)];
+  const dates = [...dueDates, ...listOccurrences(schedule, lastGeneratedDate, laterCount)];
   const occurrences = dates.slice(0, -MAX_CATCH_UP_COUNT).map((occurrenceDate, index) => ({
     occurrenceDate,
     visibleFrom: `${occurrenceDate} ${schedule.addTime}`,

@@ -24,6 +24,6 @@ export function TabBarFade(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // It takes touches, so that a press beside the tab bar cannot tick a hidden task.
+  // It takes touches, so that a press beside the tab bar cannot toggle a hidden task.
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-only' },
 });

@@ -29,7 +29,7 @@ export async function addSchedule(
   return { isBulk: true };
 }
 
-/** The edited schedule applies from today. What was owed before the edit is generated first. */
+/** The edited schedule applies from today. What was due before the edit is generated first. */
 export async function editSchedule(
   sql: SqlDriver,
   scheduleId: string,

@@ -51,7 +51,7 @@ async function syncScheduledNotifications(
 
   for (const notification of scheduled) {
     if (!upcoming.some(({ id }) => id === notification.id)) {
-      await retireScheduledNotification(context, notification, scope);
+      await resolveStaleNotification(context, notification, scope);
     }
   }
   for (const notification of upcoming) {
@@ -62,7 +62,7 @@ async function syncScheduledNotifications(
 }
 
 /** Handles a notification that is still scheduled but is not among the upcoming ones. */
-async function retireScheduledNotification(
+async function resolveStaleNotification(
   context: ServiceContext,
   notification: LocalNotification,
   scope: SyncScope,

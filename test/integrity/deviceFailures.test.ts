@@ -1,10 +1,13 @@
+import { serializeBackup } from '../../src/domain/backup/backup';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/duration';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { recoverDatabase } from '../../src/redux/thunks/recoveryThunks';
 import { checkPosition } from '../../src/redux/thunks/syncThunks';
 import { addTask, setTaskDone } from '../../src/redux/thunks/taskThunks';
 import { readTransitionLog } from '../../src/redux/thunks/transitionThunks';
 import { buildBackup } from '../backupFactories';
 import {
+  buildLinkedTask,
   buildLocationTask,
   buildTasks,
   LINKED_TASK_ID,
@@ -14,6 +17,7 @@ import {
 } from '../factories';
 import {
   allowLoggedErrors,
+  createFakeDevice,
   readOpenTitles,
   startApp,
   startProcess,
@@ -162,4 +166,30 @@ test('an entry with a corrupt database asks the user to open the app', async () 
   await deliverTransition(app);
 
   expect(app.notifier.posted).toMatchObject([{ title: 'You may have a reminder here' }]);
+});
+
+describe('an entry while a recovery is unfinished', () => {
+  async function enterDuringRecovery() {
+    const device = await createFakeDevice();
+    const backup = buildBackup({
+      ...MONITORED,
+      tasks: [buildLinkedTask()],
+      settings: { ...DEFAULT_SETTINGS, analyticsEnabled: false },
+    });
+    await device.snapshotDirectory.writeTextFile('recovery.json', serializeBackup(backup));
+    await deliverTransition(await startProcess(device));
+    return device;
+  }
+
+  test('alerts', async () => {
+    const { notifier } = await enterDuringRecovery();
+
+    expect(notifier.posted).toMatchObject([{ title: 'Post Office' }]);
+  });
+
+  test('tracks nothing for a user who opted out', async () => {
+    const { analytics } = await enterDuringRecovery();
+
+    expect(analytics.events).toEqual([]);
+  });
 });

@@ -60,7 +60,7 @@ export function PermissionBanner({
   );
 }
 
-/** Says why monitoring was just refused, or else why a reminder that is set cannot ring. */
+/** Says why monitoring was just refused, or else why a reminder that is set cannot fire. */
 export function MonitoringBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import { selectConditions } from '../../redux/slices/deviceSlice';
 import { PermissionBanner, SettingsBanner } from './MonitoringBanner';
 import { NotificationBanner } from './NotificationBanner';
 
-/** Says why a timed reminder would not ring, or not on time. */
+/** Says why a timed reminder would not fire, or not on time. */
 export function ReminderAccessBanner(): ReactNode {
   const conditions = useAppSelector(selectConditions);
   if (conditions && !conditions.notificationsAllowed) {

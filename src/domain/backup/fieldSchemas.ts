@@ -21,7 +21,7 @@ const TYPE_NAMES: Partial<Record<z.ZodParsedType, string>> = {
   object: 'a group of fields',
 };
 
-/** Words the issues that zod raises by itself. */
+/** Returns the message for the issues that zod raises by itself. */
 export const errorMap: z.ZodErrorMap = (issue, { data }) => {
   if (data === undefined) {
     return { message: 'is missing' };

@@ -16,7 +16,7 @@ export type WriteOperation<Result extends DataChange = DataChange> = (
   nowMs: number,
 ) => Promise<Result>;
 
-async function readEverything(
+async function readAllData(
   sql: SqlDriver,
   { tasks }: RootState,
   nowMs: number,
@@ -27,7 +27,7 @@ async function readEverything(
 
 export function loadData(): AppThunk {
   return async (dispatch, getState, { database, clock }) => {
-    dispatch(await database.read(sql => readEverything(sql, getState(), clock.getNowMs())));
+    dispatch(await database.read(sql => readAllData(sql, getState(), clock.getNowMs())));
   };
 }
 
@@ -47,7 +47,7 @@ export function writeData<Result extends DataChange>(
           change: result,
           storeUpdate:
             result.isBulk && getState().app.isLoaded
-              ? await readEverything(sql, getState(), nowMs)
+              ? await readAllData(sql, getState(), nowMs)
               : dataChanged({ ...(await readChangedData(sql, result)), nowMs }),
         };
       });

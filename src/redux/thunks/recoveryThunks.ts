@@ -31,7 +31,7 @@ export function recoverDatabase(backup: Backup, onProgress?: ProgressListener): 
     });
 }
 
-/** Runs before the list is loaded, so that a replacement database is never shown empty. */
+/** Runs before the list loads or a transition is handled, so that neither finds it empty. */
 export function finishInterruptedRecovery(): AppThunk {
   return (dispatch, _getState, context) =>
     context.mutexes.snapshots.runExclusive(async () => {

@@ -11,7 +11,7 @@ import { undoOffered } from '../slices/undoSlice';
 import type { AppThunk } from '../store';
 import { writeData, type WriteOperation } from './dataThunks';
 
-/** The path of every change that a user makes: write it, then bring the device into line. */
+/** The path of every change that a user makes: write it, then synchronise the device. */
 export function commitChange<Result extends DataChange>(
   operation: WriteOperation<Result>,
 ): AppThunk<Result> {
@@ -39,7 +39,7 @@ export function syncChanges(): AppThunk {
 
 /**
  * Synchronises notifications and geofences, and returns the ids of newly registered regions.
- * Never rejects: the data is committed, and the next synchronisation makes up for a failed one.
+ * Never rejects: the data is committed, and the next synchronisation retries a failed one.
  */
 export function syncDevice(scope: SyncScope): AppThunk<string[]> {
   return async (dispatch, _getState, context) => {

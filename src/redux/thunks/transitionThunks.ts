@@ -9,6 +9,7 @@ import { recordTransition } from '../../services/transitionService';
 import { logError } from '../../utils/errors';
 import type { AppThunk } from '../store';
 import { writeData } from './dataThunks';
+import { finishInterruptedRecovery } from './recoveryThunks';
 
 /** Commits, posts, then acknowledges. If the process dies at any step, the next run completes it. */
 export function handleQueuedTransitions(): AppThunk {
@@ -27,6 +28,7 @@ export function handleQueuedTransitions(): AppThunk {
       );
       const canNotify = !conditions || canPostNotifications(conditions);
       try {
+        await dispatch(finishInterruptedRecovery());
         for (const transition of transitions) {
           await dispatch(
             writeData((sql, nowMs) => recordTransition(sql, transition, canNotify, nowMs)),

@@ -21,7 +21,7 @@ import type { Backup } from '../../domain/backup/backup';
 import { DAY_MS } from '../../domain/duration';
 
 const TASKS = buildTasks(['Milk', 'Eggs', 'Bread']);
-const PLACE_ITEMS = { locationTasks: [buildLocationTask()], tasks: [buildLinkedTask()] };
+const LOCATION_TASK_ITEMS = { locationTasks: [buildLocationTask()], tasks: [buildLinkedTask()] };
 
 async function openBackupPage(options?: DeviceOptions, snapshots: Backup[] = []) {
   const device = await createFakeDevice(options);
@@ -156,7 +156,7 @@ describe('restoring', () => {
   });
 
   test('says what was added', async () => {
-    await openPreview({ tasks: TASKS }, { ...PLACE_ITEMS, schedules: [buildSchedule()] });
+    await openPreview({ tasks: TASKS }, { ...LOCATION_TASK_ITEMS, schedules: [buildSchedule()] });
 
     await pressButton('Restore');
 
@@ -178,7 +178,7 @@ describe('restoring', () => {
   });
 
   test('says how many places are over the monitoring limit', async () => {
-    await openPreview({ locationTasks: buildLocationTasks(20) }, PLACE_ITEMS);
+    await openPreview({ locationTasks: buildLocationTasks(20) }, LOCATION_TASK_ITEMS);
 
     await pressButton('Restore');
 
@@ -186,7 +186,7 @@ describe('restoring', () => {
   });
 
   test('shows the banner for a missing permission', async () => {
-    await openPreview({ conditions: { notificationsAllowed: false } }, PLACE_ITEMS);
+    await openPreview({ conditions: { notificationsAllowed: false } }, LOCATION_TASK_ITEMS);
 
     await pressButton('Restore');
     await pressButton('Done');

@@ -19,7 +19,7 @@ import { useFix } from '../../hooks/useFix';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/tokens';
 import type { CheckId, DiagnosticCheck, Problem } from './DiagnosticCheck';
-import { VERDICT_APPEARANCES } from './verdictAppearance';
+import { STATUS_APPEARANCES } from './statusAppearance';
 
 const ICONS: Record<CheckId, LucideIcon> = {
   location: Navigation,
@@ -61,7 +61,7 @@ function ProblemRow({ check, problem }: { check: DiagnosticCheck; problem: Probl
     <>
       <CardRow
         icon={ICONS[check.id]}
-        tone={hasFailed ? VERDICT_APPEARANCES[problem.impact].tone : 'neutral'}
+        tone={hasFailed ? STATUS_APPEARANCES[problem.impact].tone : 'neutral'}
         title={check.title}
         subtitle={check.statusText}
       >

@@ -10,7 +10,7 @@ import { CheckRow } from './CheckRow';
 import { RecentActivity } from './RecentActivity';
 import { TestAlertButton } from './TestAlertButton';
 import { useDiagnosis } from './useDiagnosis';
-import { VERDICT_APPEARANCES } from './verdictAppearance';
+import { STATUS_APPEARANCES } from './statusAppearance';
 
 export function DiagnosticsScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -27,7 +27,7 @@ export function DiagnosticsScreen(): ReactNode {
       {diagnosis ? (
         <>
           <Banner
-            {...VERDICT_APPEARANCES[diagnosis.summary.verdict]}
+            {...STATUS_APPEARANCES[diagnosis.summary.status]}
             title={diagnosis.summary.title}
             message={diagnosis.summary.message}
           />

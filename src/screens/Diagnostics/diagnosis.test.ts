@@ -27,7 +27,7 @@ describe('summary', () => {
   test('is ready when every condition holds', () => {
     const { summary } = diagnoseAlerts(buildInput({}));
 
-    expect(summary).toMatchObject({ verdict: 'ready', shortText: 'All ready' });
+    expect(summary).toMatchObject({ status: 'ready', shortText: 'All ready' });
   });
 
   test.each([
@@ -41,10 +41,10 @@ describe('summary', () => {
     [{ alertChannel: 'silent' }, 'silent'],
     [{ backgroundRestricted: true }, 'late'],
     [{ exactAlarmsAllowed: false }, 'ready'],
-  ] as const)('with a monitored location task, %j gives %s', (conditions, expectedVerdict) => {
+  ] as const)('with a monitored location task, %j gives %s', (conditions, expectedStatus) => {
     const { summary } = diagnoseAlerts(buildInput(conditions));
 
-    expect(summary.verdict).toBe(expectedVerdict);
+    expect(summary.status).toBe(expectedStatus);
   });
 
   test.each([
@@ -53,18 +53,18 @@ describe('summary', () => {
     [{ backgroundRestricted: true }, 'late'],
     [{ locationAccess: 'none' }, 'ready'],
     [{ geofencingAvailable: false }, 'ready'],
-  ] as const)('with only a timed reminder, %j gives %s', (conditions, expectedVerdict) => {
+  ] as const)('with only a timed reminder, %j gives %s', (conditions, expectedStatus) => {
     const { summary } = diagnoseAlerts(
       buildInput(conditions, { statuses: [], hasTimedReminder: true }),
     );
 
-    expect(summary.verdict).toBe(expectedVerdict);
+    expect(summary.status).toBe(expectedStatus);
   });
 
   test('asks for no fix on a fresh install', () => {
     const { summary } = diagnoseAlerts(buildInput(FRESH_INSTALL_CONDITIONS, { statuses: [] }));
 
-    expect(summary).toMatchObject({ verdict: 'unused', shortText: 'Not in use' });
+    expect(summary).toMatchObject({ status: 'unused', shortText: 'Not in use' });
   });
 
   test('reports the cause of a refused switch, although nothing is monitored', () => {
@@ -73,13 +73,13 @@ describe('summary', () => {
       { statuses: [], refusal: 'location-denied' },
     );
 
-    expect(diagnoseAlerts(input).summary.verdict).toBe('blocked');
+    expect(diagnoseAlerts(input).summary.status).toBe('blocked');
   });
 
   test('ignores a refusal at the monitoring limit', () => {
     const input = buildInput({}, { refusal: 'limit-reached' });
 
-    expect(diagnoseAlerts(input).summary.verdict).toBe('ready');
+    expect(diagnoseAlerts(input).summary.status).toBe('ready');
   });
 
   test('counts each cause once, without the regions that it stops', () => {

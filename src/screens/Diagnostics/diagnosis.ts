@@ -23,7 +23,7 @@ const IMPACT_TITLES: Record<Impact, string> = {
 
 export interface DiagnosisSummary {
   /** `unused` means that a check has a problem, but that no reminder is set. */
-  verdict: Impact | 'ready' | 'unused';
+  status: Impact | 'ready' | 'unused';
   title: string;
   message: string;
   /** For a row of Settings. */
@@ -45,16 +45,16 @@ export function diagnoseAlerts(input: DiagnosticInput): Diagnosis {
   const hasReminder = usesLocation || hasTimedReminder;
 
   const checks = [
-    gradeCheck(checkLocation(input), usesLocation),
-    gradeCheck(checkNotifications(input), hasReminder),
-    gradeCheck(checkLocationServices(input), usesLocation),
-    gradeCheck(checkBackground(input), hasReminder),
+    evaluateCheck(checkLocation(input), usesLocation),
+    evaluateCheck(checkNotifications(input), hasReminder),
+    evaluateCheck(checkLocationServices(input), usesLocation),
+    evaluateCheck(checkBackground(input), hasReminder),
   ];
   if (platform === 'android') {
-    checks.push(gradeCheck(checkExactAlarms(input), hasTimedReminder));
+    checks.push(evaluateCheck(checkExactAlarms(input), hasTimedReminder));
   }
   if (platform === 'android' || !conditions.geofencingAvailable) {
-    checks.push(gradeCheck(checkGeofencing(input), usesLocation));
+    checks.push(evaluateCheck(checkGeofencing(input), usesLocation));
   }
   checks.push(checkRegions(statuses));
 
@@ -68,7 +68,7 @@ export function diagnoseAlerts(input: DiagnosticInput): Diagnosis {
   };
 }
 
-function gradeCheck(check: ConditionCheck, isRequired: boolean): DiagnosticCheck {
+function evaluateCheck(check: ConditionCheck, isRequired: boolean): DiagnosticCheck {
   if (!check.problem) {
     return { ...check, result: 'passed' };
   }
@@ -107,7 +107,7 @@ function summarizeFailures(failedChecks: DiagnosticCheck[]): DiagnosisSummary | 
   const worstProblem = failedChecks[0]?.problem;
   return (
     worstProblem && {
-      verdict: worstProblem.impact,
+      status: worstProblem.impact,
       title: IMPACT_TITLES[worstProblem.impact],
       message: worstProblem.consequence,
       shortText: `${failedChecks.length} to fix`,
@@ -118,14 +118,14 @@ function summarizeFailures(failedChecks: DiagnosticCheck[]): DiagnosisSummary | 
 function summarizeReadiness(checks: DiagnosticCheck[], hasReminder: boolean): DiagnosisSummary {
   if (!hasReminder && checks.some(({ problem }) => problem)) {
     return {
-      verdict: 'unused',
+      status: 'unused',
       title: 'No reminders are set',
       message: 'Waylist asks for what it needs when you add one. You can also get ready now.',
       shortText: 'Not in use',
     };
   }
   return {
-    verdict: 'ready',
+    status: 'ready',
     title: 'Alerts are ready',
     message: 'Your reminders can ring, even while Waylist is closed.',
     shortText: 'All ready',

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildLocationTasks, OUTSIDE_POSITION, POST_OFFICE_POINT } from '../../../test/factories';
 import { allowLoggedErrors, readOpenTitles, readStoredData } from '../../../test/fakeDevice';
 import {
-  deferNextReply,
+  deferNextResponse,
   fireMapEvent,
   longPressMap,
   renderMap,
@@ -22,7 +22,7 @@ function getNameField() {
 
 async function renderPendingLookup() {
   const app = await renderMap();
-  const sendName = deferNextReply(jest.spyOn(app.placeLookup, 'reverse'));
+  const sendName = deferNextResponse(jest.spyOn(app.placeLookup, 'reverse'));
   await longPressMap();
   return { app, sendName };
 }

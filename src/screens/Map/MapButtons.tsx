@@ -8,7 +8,7 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { checkPosition } from '../../redux/thunks/syncThunks';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { SEARCH_BAR_BUTTON_DIAMETER } from './search/MapSearchBar';
-import type { NewPlace } from './search/searchQuery';
+import type { NewLocationTask } from './search/searchQuery';
 import type { MapCamera } from './useMapCamera';
 import type { UserLocator } from './useUserLocator';
 
@@ -16,7 +16,7 @@ interface MapButtonsProps {
   camera: MapCamera;
   locator: UserLocator;
   isMapShown: boolean;
-  onAdd(newPlace: NewPlace): void;
+  onAdd(newLocationTask: NewLocationTask): void;
 }
 
 export function MapButtons({ camera, locator, isMapShown, onAdd }: MapButtonsProps): ReactNode {

@@ -17,7 +17,7 @@ interface MapOverlayProps {
   onPaddingChange(padding: MapPadding): void;
 }
 
-/** Lays out what floats above the map. On a short screen the buttons give way and the rest scrolls. */
+/** Lays out what floats above the map. On a short screen the buttons hide and the rest scrolls. */
 export function MapOverlay({
   banner,
   buttons,

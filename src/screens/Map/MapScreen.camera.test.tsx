@@ -8,7 +8,7 @@ import {
 import { allowLoggedErrors } from '../../../test/fakeDevice';
 import { FRESH_INSTALL_CONDITIONS } from '../../../test/fakes/FakePermissionService';
 import {
-  deferNextReply,
+  deferNextResponse,
   fireMapEvent,
   getMapProps,
   longPressMap,
@@ -31,9 +31,9 @@ function countMountedMaps() {
 /** Opens Map while its position request is pending, and returns the function that answers it. */
 async function renderMapBeforeFix() {
   const app = await renderApp({ locationTasks: [buildLocationTask()] });
-  const sendReply = deferNextReply(jest.spyOn(app.locationProvider, 'getCurrentPosition'));
+  const sendResponse = deferNextResponse(jest.spyOn(app.locationProvider, 'getCurrentPosition'));
   await openTab('Map');
-  return () => sendReply({ ...OUTSIDE_POSITION, measuredAt: NOW });
+  return () => sendResponse({ ...OUTSIDE_POSITION, measuredAt: NOW });
 }
 
 describe('the region', () => {
@@ -189,12 +189,12 @@ describe('the add button', () => {
 
   test('opens no editor if the user has left before the position arrives', async () => {
     const app = await renderMap();
-    const sendReply = deferNextReply(jest.spyOn(app.locationProvider, 'getCurrentPosition'));
+    const sendResponse = deferNextResponse(jest.spyOn(app.locationProvider, 'getCurrentPosition'));
     // Not `pressButton`, which would wait for the pending position.
     fireEvent.press(screen.getByRole('button', { name: 'Add a place reminder' }));
     await openTab('List');
 
-    await sendReply(null);
+    await sendResponse(null);
 
     expect(screen.queryByLabelText('Place name')).toBeNull();
   });

@@ -8,7 +8,7 @@ import {
 import { buildLocationTask } from '../../../test/factories';
 import { allowLoggedErrors, type DeviceOptions } from '../../../test/fakeDevice';
 import {
-  deferNextReply,
+  deferNextResponse,
   fireMapEvent,
   getMapProps,
   renderCard,
@@ -98,13 +98,13 @@ describe('a name', () => {
     expect(search).toHaveBeenCalledWith('graz', { latitude: 48.2, longitude: 16.4 });
   });
 
-  test('ignores the late reply to an earlier query', async () => {
+  test('ignores the late response to an earlier query', async () => {
     const app = await renderSearch();
-    const sendReply = deferNextReply(jest.spyOn(app.placeLookup, 'search'));
+    const sendResponse = deferNextResponse(jest.spyOn(app.placeLookup, 'search'));
     await searchPlaces('graz');
     await searchPlaces('linz');
 
-    await sendReply([GRAZ]);
+    await sendResponse([GRAZ]);
 
     expect(screen.getByRole('button', { name: /Graz|Linz/ })).toHaveAccessibleName('Linz');
   });
@@ -169,14 +169,14 @@ describe('the Search key', () => {
     expect(screen.getByText('Styria, Austria')).toBeOnTheScreen();
   });
 
-  test('waits for the reply to the latest query', async () => {
+  test('waits for the response to the latest query', async () => {
     const app = await renderSearch();
     await searchPlaces('graz');
-    const sendReply = deferNextReply(jest.spyOn(app.placeLookup, 'search'));
+    const sendResponse = deferNextResponse(jest.spyOn(app.placeLookup, 'search'));
     await searchPlaces('linz');
 
     await pressSearchKey();
-    await sendReply([LINZ]);
+    await sendResponse([LINZ]);
 
     expect(screen.getByLabelText('Place name')).toHaveDisplayValue('Linz');
   });

@@ -24,7 +24,7 @@ import { MapButtons } from './MapButtons';
 import { MapOverlay } from './MapOverlay';
 import { PinMap } from './PinMap';
 import { MapSearchBar } from './search/MapSearchBar';
-import type { NewPlace } from './search/searchQuery';
+import type { NewLocationTask } from './search/searchQuery';
 import { SearchResults } from './search/SearchResults';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useMapCamera } from './useMapCamera';
@@ -90,10 +90,10 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
     openCard(locationTask.id, getCircleZoom(locationTask, SELECTED_CIRCLE_DIAMETER_DP));
   }
 
-  function openNewPlace(newPlace: NewPlace, zoom?: number): void {
+  function openNewLocationTask(newLocationTask: NewLocationTask, zoom?: number): void {
     closeSearchAndCard();
-    camera.moveCamera(createMapRegion(newPlace.point, zoom));
-    navigation.navigate('LocationTaskEdit', newPlace);
+    camera.moveCamera(createMapRegion(newLocationTask.point, zoom));
+    navigation.navigate('LocationTaskEdit', newLocationTask);
   }
 
   function handleLongPress(point: GeoPoint): void {
@@ -103,10 +103,19 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   }
 
   useAndroidBack(isSearching || selected !== undefined || isListChosen, closeTopLayer);
-  useMapRequests({ onSelect: zoomToLocationTask, onAdd: openNewPlace, onSearch: changeQuery });
+  useMapRequests({
+    onSelect: zoomToLocationTask,
+    onAdd: openNewLocationTask,
+    onSearch: changeQuery,
+  });
 
   const buttons = (
-    <MapButtons camera={camera} locator={locator} isMapShown={isMapShown} onAdd={openNewPlace} />
+    <MapButtons
+      camera={camera}
+      locator={locator}
+      isMapShown={isMapShown}
+      onAdd={openNewLocationTask}
+    />
   );
 
   return (
@@ -153,7 +162,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
             origin={getRegionCenter(camera.region ?? DEFAULT_MAP_REGION)}
             isMapAvailable={isMapAvailable}
             onSelect={zoomToLocationTask}
-            onAdd={openNewPlace}
+            onAdd={openNewLocationTask}
           />
         )}
       </KeyboardAvoidingView>

@@ -4,11 +4,11 @@ import type { LocationTask } from '../../domain/locationTask';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectLocationTask } from '../../redux/slices/locationTasksSlice';
-import { parseSearchQuery, type NewPlace } from './search/searchQuery';
+import { parseSearchQuery, type NewLocationTask } from './search/searchQuery';
 
 interface MapRequestHandlers {
   onSelect(locationTask: LocationTask): void;
-  onAdd(newPlace: NewPlace): void;
+  onAdd(newLocationTask: NewLocationTask): void;
   onSearch(text: string): void;
 }
 
@@ -21,7 +21,7 @@ export function useMapRequests({ onSelect, onAdd, onSearch }: MapRequestHandlers
   function openGeoUri(uri: string): void {
     const query = parseSearchQuery(uri);
     if (query.type === 'point') {
-      onAdd(query.newPlace);
+      onAdd(query.newLocationTask);
     } else {
       // The search results explain an unusable URI.
       onSearch(query.type === 'name' ? query.name : uri);

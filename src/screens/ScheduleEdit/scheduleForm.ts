@@ -27,7 +27,7 @@ export function toScheduleForm(schedule: Schedule, today: string): ScheduleForm 
   };
 }
 
-/** The default depends on `notify`, so that a schedule rings at midnight only by choice. */
+/** The default depends on `notify`, so that a schedule notifies at midnight only by choice. */
 export function getAddTime({ addTime, notify }: ScheduleForm): string {
   return addTime ?? (notify ? DEFAULT_REMINDER_TIME : DEFAULT_ADD_TIME);
 }

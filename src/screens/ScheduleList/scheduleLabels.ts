@@ -13,7 +13,7 @@ export function summarizeSchedules(schedules: ScheduleWithNextDate[], today: str
     : `${formatNumber(nextDates.length)} active · next one ${formatInlineDate(nextDates[0], today)}`;
 }
 
-/** "Next: Mon 25 Jan". The time is included if it rings or is later today. */
+/** "Next: Mon 25 Jan". The time is included if it notifies or is later today. */
 export function describeNextOccurrence(
   { nextDate, addTime, notify }: ScheduleWithNextDate,
   today: string,

@@ -15,7 +15,7 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { selectSettings } from '../../redux/slices/settingsSlice';
 import { editSettings } from '../../redux/thunks/settingsThunks';
 import { useDiagnosis } from '../Diagnostics/useDiagnosis';
-import { VERDICT_APPEARANCES } from '../Diagnostics/verdictAppearance';
+import { STATUS_APPEARANCES } from '../Diagnostics/statusAppearance';
 import { SOUND_LABELS } from '../Sound/soundLabels';
 import { AccentRow } from './AccentRow';
 import { LocationAccessRow } from './LocationAccessRow';
@@ -34,7 +34,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
         <Section label="Arrival alerts">
           <RowGroup>
             <LinkRow
-              {...VERDICT_APPEARANCES[summary?.verdict ?? 'unused']}
+              {...STATUS_APPEARANCES[summary?.status ?? 'unused']}
               title="Alert check"
               value={summary?.shortText}
               onPress={() => navigation.navigate('Diagnostics')}

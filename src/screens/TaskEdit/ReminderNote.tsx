@@ -10,7 +10,7 @@ import { selectUses24HourClock } from '../../redux/slices/deviceSlice';
 import { SPACING } from '../../theme/tokens';
 import type { ReminderState } from './reminderTime';
 
-/** Says why a reminder will not ring at the time shown. */
+/** Says why a reminder will not fire at the time shown. */
 export function ReminderNote({ state }: { state: ReminderState }): ReactNode {
   const today = useAppSelector(selectToday);
   const uses24HourClock = useAppSelector(selectUses24HourClock);

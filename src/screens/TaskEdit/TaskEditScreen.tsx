@@ -12,7 +12,7 @@ import { selectToday } from '../../redux/slices/appSlice';
 import { deleteTask, editTask } from '../../redux/thunks/taskThunks';
 import { DueDateSection } from './DueDateSection';
 import { getNoteRule } from './noteRule';
-import { PlaceSection } from './PlaceSection';
+import { LocationTaskSection } from './LocationTaskSection';
 import { ScheduleSection } from './ScheduleSection';
 import { describeTaskHistory } from './taskHistory';
 
@@ -46,7 +46,7 @@ export function TaskEditScreen({ route }: RootScreenProps<'TaskEdit'>): ReactNod
     >
       <TitleNoteCard text={draft} noteRule={noteRule} onChange={updateDraft} />
       <DueDateSection task={task} draft={draft} onChange={updateDraft} />
-      <PlaceSection
+      <LocationTaskSection
         task={task}
         locationTaskId={draft.locationTaskId}
         onChange={locationTaskId => updateDraft({ locationTaskId })}

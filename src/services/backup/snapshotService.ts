@@ -46,7 +46,7 @@ export async function saveSnapshotIfDue(context: ServiceContext): Promise<void> 
   }
 }
 
-/** False for a snapshot that cannot be read, so that a new one takes over from it. */
+/** False for a snapshot that cannot be read, so that a new one supersedes it. */
 async function hasSameData(
   { snapshotDirectory }: ServiceContext,
   { fileName, createdAt }: Snapshot,

@@ -7,7 +7,7 @@ import { Checkmark } from '../../../components/controls/Checkmark';
 import { Dialog } from '../../../components/dialogs/Dialog';
 import { useOptionDialogProps } from '../../../components/dialogs/OptionDialog';
 import { Banner } from '../../../components/feedback/Banner';
-import { listPlaceOptions } from '../../../components/fields/placeSelection';
+import { listLocationTaskOptions } from '../../../components/fields/locationTaskSelection';
 import { isPermissionRefusal } from '../../../domain/monitoringStatus';
 import { formatCount, formatNumber } from '../../../domain/numberFormat';
 import {
@@ -21,7 +21,7 @@ import { selectLocationTasks } from '../../../redux/slices/locationTasksSlice';
 import { addTasksWithUndo } from '../../../redux/thunks/taskThunks';
 import { SPACING } from '../../../theme/tokens';
 import { logError } from '../../../utils/errors';
-import { PastedListPlaceRow } from './PastedListPlaceRow';
+import { PastedListLocationTaskRow } from './PastedListLocationTaskRow';
 
 const MAX_PREVIEW_COUNT = 50;
 
@@ -60,13 +60,13 @@ export function PastedListDialog({ list, onAdd, onClose }: PastedListDialogProps
   const locationTasks = useAppSelector(selectLocationTasks);
   const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
   const [locationTaskId, setLocationTaskId] = useState<string | null>(null);
-  const [isChoosingPlace, setIsChoosingPlace] = useState(false);
-  const placeDialogProps = useOptionDialogProps({
+  const [isChoosingLocationTask, setIsChoosingLocationTask] = useState(false);
+  const locationTaskDialogProps = useOptionDialogProps({
     title: 'Remind me at',
-    options: listPlaceOptions(locationTasks),
+    options: listLocationTaskOptions(locationTasks),
     value: locationTaskId,
     onSelect: setLocationTaskId,
-    onClose: () => setIsChoosingPlace(false),
+    onClose: () => setIsChoosingLocationTask(false),
   });
 
   // A failure shows in the dialog, because a toast would appear behind it.
@@ -97,11 +97,11 @@ export function PastedListDialog({ list, onAdd, onClose }: PastedListDialogProps
     );
   }
 
-  if (isChoosingPlace) {
-    return <Dialog {...placeDialogProps} />;
+  if (isChoosingLocationTask) {
+    return <Dialog {...locationTaskDialogProps} />;
   }
 
-  const canChoosePlace = locationTasks.length > 0 && list.items.some(item => !item.done);
+  const canChooseLocationTask = locationTasks.length > 0 && list.items.some(item => !item.done);
   const hiddenCount = list.items.length - MAX_PREVIEW_COUNT;
   return (
     <Dialog
@@ -119,10 +119,10 @@ export function PastedListDialog({ list, onAdd, onClose }: PastedListDialogProps
       }
     >
       {status === 'failed' && <Banner tone="error" {...WRITE_ERROR} />}
-      {canChoosePlace && (
-        <PastedListPlaceRow
+      {canChooseLocationTask && (
+        <PastedListLocationTaskRow
           locationTaskId={locationTaskId}
-          onPress={() => setIsChoosingPlace(true)}
+          onPress={() => setIsChoosingLocationTask(true)}
         />
       )}
       {list.items.slice(0, MAX_PREVIEW_COUNT).map((item, index) => (

@@ -16,7 +16,7 @@ import { SPACING } from '../../../theme/tokens';
 import type { MapPadding } from '../MapOverlay';
 import { LocationTaskRow } from './LocationTaskRow';
 
-const ADD_PLACE_HINT = 'To add a place, search for it, or tap + when you are there.';
+const ADD_LOCATION_TASK_HINT = 'To add a place, search for it, or tap + when you are there.';
 
 const UNAVAILABILITY_CAUSES = {
   'no-api-key': 'This copy of Waylist was built without a Google Maps key.',
@@ -58,7 +58,7 @@ export function LocationTaskList({
                 tone="primary"
                 icon={MapIcon}
                 title="The map isn’t available"
-                message={`${UNAVAILABILITY_CAUSES[mapAvailability]} ${ADD_PLACE_HINT}`}
+                message={`${UNAVAILABILITY_CAUSES[mapAvailability]} ${ADD_LOCATION_TASK_HINT}`}
               />
             )}
             {rows.length > 0 && <SectionLabel label={formatCount(rows.length, 'place')} />}
@@ -68,7 +68,9 @@ export function LocationTaskList({
           <EmptyState
             illustration={<MarkIllustration />}
             title="No places yet"
-            message={isMapAvailable ? ADD_PLACE_HINT : 'Your place reminders will be listed here.'}
+            message={
+              isMapAvailable ? ADD_LOCATION_TASK_HINT : 'Your place reminders will be listed here.'
+            }
           />
         }
         contentContainerStyle={[styles.content, { paddingBottom: padding.bottom + SPACING.sm }]}

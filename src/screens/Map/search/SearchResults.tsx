@@ -33,7 +33,7 @@ export function SearchResults({
   const { reply, isStale } = usePlaceSearch(query.type === 'name' ? query.name : null, origin);
   const rows = [
     ...savedMatches.map(locationTask => createSavedRow(locationTask, handlers)),
-    ...(query.type === 'point' ? [createPointRow(query.newPlace, handlers)] : []),
+    ...(query.type === 'point' ? [createPointRow(query.newLocationTask, handlers)] : []),
     ...(Array.isArray(reply) ? reply.map(result => createLookupRow(result, handlers)) : []),
   ];
   const shouldOpenResult = isSubmitted && !isStale && rows.length === 1;

@@ -11,7 +11,7 @@ import { formatCoordinates, joinPhrases } from '../../../domain/locationTaskForm
 import { STREET_ZOOM } from '../../../domain/mapRegion';
 import type { PlaceResult } from '../../../platform/placeLookup/PlaceLookup';
 import type { Tone } from '../../../theme/tones';
-import type { NewPlace } from './searchQuery';
+import type { NewLocationTask } from './searchQuery';
 
 const PLACE_KINDS = {
   town: { icon: Building, zoom: 14 },
@@ -22,7 +22,7 @@ const PLACE_KINDS = {
 
 export interface ResultHandlers {
   onSelect(locationTask: LocationTask): void;
-  onAdd(newPlace: NewPlace, zoom?: number): void;
+  onAdd(newLocationTask: NewLocationTask, zoom?: number): void;
 }
 
 interface ResultRow {
@@ -46,13 +46,16 @@ export function createSavedRow(
   };
 }
 
-export function createPointRow(newPlace: NewPlace, { onAdd }: ResultHandlers): ResultRow {
+export function createPointRow(
+  newLocationTask: NewLocationTask,
+  { onAdd }: ResultHandlers,
+): ResultRow {
   return {
     icon: Crosshair,
     tone: 'primary',
-    title: newPlace.placeName ?? 'Add a reminder at this spot',
-    subtitle: formatCoordinates(newPlace.point),
-    onPress: () => onAdd(newPlace),
+    title: newLocationTask.placeName ?? 'Add a reminder at this spot',
+    subtitle: formatCoordinates(newLocationTask.point),
+    onPress: () => onAdd(newLocationTask),
   };
 }
 

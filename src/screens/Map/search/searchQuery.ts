@@ -13,7 +13,7 @@ import { normalizeSearchText } from '../../../domain/text';
 const MAX_SAVED_MATCH_COUNT = 20;
 
 /** Where the editor starts. Without `placeName` it looks a name up. */
-export interface NewPlace {
+export interface NewLocationTask {
   point: GeoPoint;
   placeName?: string;
 }
@@ -21,7 +21,7 @@ export interface NewPlace {
 export type QueryProblem = Exclude<CoordinateError, 'no-coordinates'> | CoordinateInputHint;
 
 type SearchQuery =
-  | { type: 'point'; newPlace: NewPlace }
+  | { type: 'point'; newLocationTask: NewLocationTask }
   | { type: 'name'; name: string }
   | { type: 'unusable'; problem: QueryProblem };
 
@@ -30,7 +30,7 @@ export function parseSearchQuery(text: string): SearchQuery {
   const geoQueryText = getGeoQueryText(text) ?? undefined;
   if (!('error' in result)) {
     const placeName = geoQueryText ?? getMapLinkName(text) ?? undefined;
-    return { type: 'point', newPlace: { point: result, placeName } };
+    return { type: 'point', newLocationTask: { point: result, placeName } };
   }
   if (result.error !== 'no-coordinates') {
     return { type: 'unusable', problem: result.error };

@@ -10,11 +10,11 @@ import { applyTimeout } from '../../../utils/timeout';
 
 const SEARCH_TIMEOUT_MS = 10 * SECOND_MS;
 
-type SearchReply = PlaceResult[] | 'pending' | 'unreachable';
+type SearchResponse = PlaceResult[] | 'pending' | 'unreachable';
 
 interface PlaceSearch {
-  reply: SearchReply;
-  /** The previous reply stays until the next one arrives, so the results do not flicker. */
+  response: SearchResponse;
+  /** The previous response stays until the next one arrives, so the results do not flicker. */
   isStale: boolean;
 }
 
@@ -22,10 +22,10 @@ interface PlaceSearch {
 export function usePlaceSearch(name: string | null, origin: GeoPoint): PlaceSearch {
   const { clock, placeLookup } = useDependencies();
   const isOnline = useAppSelector(selectIsOnline);
-  const [latest, setLatest] = useState<{ name: string; reply: SearchReply } | null>(null);
+  const [latest, setLatest] = useState<{ name: string; response: SearchResponse } | null>(null);
 
   // An effect event, so that panning the map does not reorder the results on screen.
-  const requestReply = useEffectEvent(async (searchText: string): Promise<SearchReply> => {
+  const requestResponse = useEffectEvent(async (searchText: string): Promise<SearchResponse> => {
     try {
       return await applyTimeout(placeLookup.search(searchText, origin), SEARCH_TIMEOUT_MS, clock);
     } catch (error) {
@@ -37,7 +37,7 @@ export function usePlaceSearch(name: string | null, origin: GeoPoint): PlaceSear
   useEffect(() => {
     let isLatest = true;
     if (isOnline && name !== null) {
-      requestReply(name).then(reply => isLatest && setLatest({ name, reply }));
+      requestResponse(name).then(response => isLatest && setLatest({ name, response }));
     }
     return () => {
       isLatest = false;
@@ -45,9 +45,9 @@ export function usePlaceSearch(name: string | null, origin: GeoPoint): PlaceSear
   }, [isOnline, name]);
 
   if (name === null) {
-    return { reply: [], isStale: false };
+    return { response: [], isStale: false };
   }
   return isOnline
-    ? { reply: latest?.reply ?? 'pending', isStale: latest?.name !== name }
-    : { reply: 'unreachable', isStale: false };
+    ? { response: latest?.response ?? 'pending', isStale: latest?.name !== name }
+    : { response: 'unreachable', isStale: false };
 }

@@ -7,8 +7,8 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { Tone } from '../../theme/tones';
 import type { DiagnosisSummary } from './diagnosis';
 
-export const VERDICT_APPEARANCES: Record<
-  DiagnosisSummary['verdict'],
+export const STATUS_APPEARANCES: Record<
+  DiagnosisSummary['status'],
   { icon: LucideIcon; tone: Tone }
 > = {
   ready: { icon: ShieldCheck, tone: 'primary' },

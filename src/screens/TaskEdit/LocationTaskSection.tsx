@@ -5,7 +5,10 @@ import { Card } from '../../components/cards/Card';
 import { CardRow, LinkRow } from '../../components/cards/CardRow';
 import { Section } from '../../components/cards/Section';
 import { OptionDialog } from '../../components/dialogs/OptionDialog';
-import { listPlaceOptions, selectPlaceRowContent } from '../../components/fields/placeSelection';
+import {
+  listLocationTaskOptions,
+  selectLocationTaskRowContent,
+} from '../../components/fields/locationTaskSelection';
 import { formatNumber } from '../../domain/numberFormat';
 import type { Task } from '../../domain/task';
 import { DETAILS_RULE } from '../../domain/textLimits';
@@ -14,16 +17,20 @@ import { selectLocationTasks } from '../../redux/slices/locationTasksSlice';
 
 const LINKED_TASK_FOOTNOTE = `The title and note are this place’s task details, up to ${formatNumber(DETAILS_RULE.maxLength)} characters together.`;
 
-interface PlaceSectionProps {
+interface LocationTaskSectionProps {
   task: Task;
   locationTaskId: string | null;
   onChange(locationTaskId: string | null): void;
 }
 
-export function PlaceSection({ task, locationTaskId, onChange }: PlaceSectionProps): ReactNode {
+export function LocationTaskSection({
+  task,
+  locationTaskId,
+  onChange,
+}: LocationTaskSectionProps): ReactNode {
   const locationTasks = useAppSelector(selectLocationTasks);
   const content = useAppSelector(
-    state => selectPlaceRowContent(state, task, locationTaskId),
+    state => selectLocationTaskRowContent(state, task, locationTaskId),
     shallowEqual,
   );
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -41,7 +48,7 @@ export function PlaceSection({ task, locationTaskId, onChange }: PlaceSectionPro
       {isDialogOpen && (
         <OptionDialog
           title="Remind me at"
-          options={listPlaceOptions(locationTasks)}
+          options={listLocationTaskOptions(locationTasks)}
           value={locationTaskId}
           onSelect={onChange}
           onClose={() => setIsDialogOpen(false)}

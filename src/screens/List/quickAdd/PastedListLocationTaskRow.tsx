@@ -4,23 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Separator } from '../../../components/cards/Card';
 import { LinkRow } from '../../../components/cards/CardRow';
-import { selectPlaceRowContent } from '../../../components/fields/placeSelection';
+import { selectLocationTaskRowContent } from '../../../components/fields/locationTaskSelection';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { SPACING } from '../../../theme/tokens';
 
 const NEW_TASK = { done: false, locationTaskId: null };
 
-interface PastedListPlaceRowProps {
+interface PastedListLocationTaskRowProps {
   locationTaskId: string | null;
   onPress(): void;
 }
 
-export function PastedListPlaceRow({
+export function PastedListLocationTaskRow({
   locationTaskId,
   onPress,
-}: PastedListPlaceRowProps): ReactNode {
+}: PastedListLocationTaskRowProps): ReactNode {
   const content = useAppSelector(
-    state => selectPlaceRowContent(state, NEW_TASK, locationTaskId),
+    state => selectLocationTaskRowContent(state, NEW_TASK, locationTaskId),
     shallowEqual,
   );
   return (

@@ -9,14 +9,14 @@ import type { Tone } from '../../theme/tones';
 import type { Option } from '../dialogs/OptionDialog';
 import { MONITORING_MESSAGES } from '../feedback/monitoringMessages';
 
-interface PlaceRowContent {
+interface LocationTaskRowContent {
   title: string;
   subtitle: string;
   tone?: Tone;
 }
 
 /** The first line of the details tells apart two location tasks with one name. */
-export function listPlaceOptions(locationTasks: LocationTask[]): Option<string | null>[] {
+export function listLocationTaskOptions(locationTasks: LocationTask[]): Option<string | null>[] {
   const options = sortByPlaceName(locationTasks).map(({ id, placeName, details }) => ({
     value: id,
     label: placeName,
@@ -26,11 +26,11 @@ export function listPlaceOptions(locationTasks: LocationTask[]): Option<string |
 }
 
 /** Names the location task that the draft of `task` refers to, and says whether it will alert. */
-export function selectPlaceRowContent(
+export function selectLocationTaskRowContent(
   state: RootState,
   task: Pick<Task, 'done' | 'locationTaskId'>,
   locationTaskId: string | null,
-): PlaceRowContent {
+): LocationTaskRowContent {
   const locationTask = selectLocationTask(state, locationTaskId);
   if (!locationTask) {
     return selectLocationTasks(state).length === 0
