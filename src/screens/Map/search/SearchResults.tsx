@@ -30,11 +30,11 @@ export function SearchResults({
 }: SearchResultsProps): ReactNode {
   const savedMatches = findSavedMatches(useAppSelector(selectLocationTasks), text, origin);
   const query = parseSearchQuery(text);
-  const { reply, isStale } = usePlaceSearch(query.type === 'name' ? query.name : null, origin);
+  const { response, isStale } = usePlaceSearch(query.type === 'name' ? query.name : null, origin);
   const rows = [
     ...savedMatches.map(locationTask => createSavedRow(locationTask, handlers)),
     ...(query.type === 'point' ? [createPointRow(query.newLocationTask, handlers)] : []),
-    ...(Array.isArray(reply) ? reply.map(result => createLookupRow(result, handlers)) : []),
+    ...(Array.isArray(response) ? response.map(result => createLookupRow(result, handlers)) : []),
   ];
   const shouldOpenResult = isSubmitted && !isStale && rows.length === 1;
   const openResult = useEffectEvent(() => rows[0].onPress());
@@ -55,10 +55,10 @@ export function SearchResults({
         {rows.map((row, index) => (
           <LinkRow key={index} {...row} />
         ))}
-        {reply === 'pending' && <CardRow icon={Search} title="Searching…" />}
-        {reply === 'unreachable' && <SearchMessage problem="offline" />}
+        {response === 'pending' && <CardRow icon={Search} title="Searching…" />}
+        {response === 'unreachable' && <SearchMessage problem="offline" />}
         {query.type === 'unusable' && <SearchMessage problem={query.problem} />}
-        {query.type === 'name' && Array.isArray(reply) && rows.length === 0 && (
+        {query.type === 'name' && Array.isArray(response) && rows.length === 0 && (
           <SearchMessage problem={isMapAvailable ? 'no-match' : 'no-match-without-map'} />
         )}
       </ScrollView>
