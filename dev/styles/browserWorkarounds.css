@@ -17,10 +17,14 @@ body > [style*='safe-area-inset-top'] {
   visibility: hidden;
 }
 
-/* A phone draws no focus ring around a text field, no scroll bar and no text selection on a drag. */
+/* A phone draws no focus ring around a field or a dialog, no scroll bar and no text selection on a drag. */
 input:not([type='checkbox']),
 textarea {
   min-width: 0;
+  outline: none;
+}
+
+[tabindex='-1'] {
   outline: none;
 }
 

@@ -63,8 +63,10 @@ export const states: ScreenState[] = [
   }),
   {
     name: 'map-card-not-working',
-    arrange: preview =>
-      openCard(preview, { data: 'sample', conditions: { locationAccess: 'whileInUse' } }),
+    async arrange(preview) {
+      await openCard(preview, { data: 'sample' });
+      await preview.setConditions({ locationAccess: 'whileInUse' });
+    },
   },
   {
     name: 'map-card-tasks',
