@@ -60,7 +60,7 @@ body {
   column-gap: 12px;
   font-size: 13px;
 
-  header {
+  > header {
     column-span: all;
     padding: 0 16px 12px;
   }
