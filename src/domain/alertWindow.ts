@@ -1,12 +1,10 @@
 import { addDays, getWeekday } from './calendarDate';
 import { getInstantMs, getLocalDate } from './localTime';
 import type { AlertWindow } from './locationTask';
+import { DEFAULT_REMINDER_TIME } from './reminder';
 
 const MIDNIGHT = '00:00';
-/** A window with no hours opens at midnight, when the user is probably asleep. */
-const WHOLE_DAY_ALERT_TIME = '09:00';
 
-/** Returns the first instant at or after `instantMs` that is inside the window. */
 export function getNextActiveMs(alertWindow: AlertWindow, instantMs: number): number {
   const { activeFromDate, activeWeekdays } = alertWindow;
   const startTime = alertWindow.activeStartTime ?? MIDNIGHT;
@@ -32,8 +30,9 @@ export function getNextActiveMs(alertWindow: AlertWindow, instantMs: number): nu
 /** When to alert a user who is already there at `instantMs`, and stays. */
 export function getDeferredAlertMs(alertWindow: AlertWindow, instantMs: number): number {
   const nextActiveMs = getNextActiveMs(alertWindow, instantMs);
+  // A window with no hours opens at midnight, when the user is probably asleep.
   const opensAtMidnight = nextActiveMs > instantMs && alertWindow.activeStartTime === null;
   return opensAtMidnight
-    ? getInstantMs(getLocalDate(nextActiveMs), WHOLE_DAY_ALERT_TIME)
+    ? getInstantMs(getLocalDate(nextActiveMs), DEFAULT_REMINDER_TIME)
     : nextActiveMs;
 }

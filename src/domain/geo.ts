@@ -22,14 +22,19 @@ export interface MapRegion {
   zoom: number;
 }
 
+/** The length of a degree of longitude at `latitude`, relative to its length at the equator. */
+export function getLongitudeScale(latitude: number): number {
+  return Math.cos(latitude * RADIANS_PER_DEGREE);
+}
+
 /** Great-circle distance by the haversine formula. */
 export function getDistanceM(from: GeoPoint, to: GeoPoint): number {
   const latitudeDelta = (to.latitude - from.latitude) * RADIANS_PER_DEGREE;
   const longitudeDelta = (to.longitude - from.longitude) * RADIANS_PER_DEGREE;
   const haversine =
     Math.sin(latitudeDelta / 2) ** 2 +
-    Math.cos(from.latitude * RADIANS_PER_DEGREE) *
-      Math.cos(to.latitude * RADIANS_PER_DEGREE) *
+    getLongitudeScale(from.latitude) *
+      getLongitudeScale(to.latitude) *
       Math.sin(longitudeDelta / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }

@@ -1,4 +1,4 @@
-import type { GeoPoint, MapRegion } from './geo';
+import { getLongitudeScale, type GeoPoint, type MapRegion } from './geo';
 import type { CircularRegion } from './locationTask';
 
 /** The equator's length divided by the world's width of 256 dp. */
@@ -21,9 +21,9 @@ export function getRegionCenter({ lat, lon }: MapRegion): GeoPoint {
 
 /** Returns the zoom at which `circle` is `diameterDp` wide. */
 export function getCircleZoom(circle: CircularRegion, diameterDp: number): number {
-  const latitudeRadians = (Math.min(Math.abs(circle.latitude), MAX_LATITUDE) * Math.PI) / 180;
+  const longitudeScale = getLongitudeScale(Math.min(Math.abs(circle.latitude), MAX_LATITUDE));
   const metersPerDp = (2 * circle.radiusM) / diameterDp;
-  return Math.log2((METERS_PER_DP_AT_ZOOM_ZERO * Math.cos(latitudeRadians)) / metersPerDp);
+  return Math.log2((METERS_PER_DP_AT_ZOOM_ZERO * longitudeScale) / metersPerDp);
 }
 
 /** Throws if `json` does not hold a region. */

@@ -1,2 +1,2 @@
-/** `HH:mm` at which a task or a schedule notifies until the user chooses a time. */
+/** `HH:mm` at which to notify if the user has chosen a day but no time. */
 export const DEFAULT_REMINDER_TIME = '09:00';

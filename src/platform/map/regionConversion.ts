@@ -1,5 +1,5 @@
 import type { Region } from 'react-native-maps';
-import type { MapRegion } from '../../domain/geo';
+import { getLongitudeScale, type MapRegion } from '../../domain/geo';
 
 const WORLD_WIDTH_AT_ZOOM_ZERO_DP = 256;
 const FULL_CIRCLE_DEGREES = 360;
@@ -15,7 +15,7 @@ export function convertToDeltaRegion({ lat, lon, zoom }: MapRegion, widthDp: num
   return {
     latitude: lat,
     longitude: lon,
-    latitudeDelta: degreesPerDp * Math.cos((lat * Math.PI) / 180),
+    latitudeDelta: degreesPerDp * getLongitudeScale(lat),
     longitudeDelta: Math.min(degreesPerDp * widthDp, MAX_LONGITUDE_DELTA),
   };
 }

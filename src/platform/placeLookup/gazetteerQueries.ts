@@ -1,4 +1,4 @@
-import { getDistanceM, type GeoPoint } from '../../domain/geo';
+import { getDistanceM, getLongitudeScale, type GeoPoint } from '../../domain/geo';
 import type { SqlDriver } from '../sql/SqlDriver';
 import type { PlaceResult } from './PlaceLookup';
 
@@ -34,8 +34,7 @@ const EAST_OFFSET = `${WRAPPED_DELTA} * CAST(?3 AS REAL)`;
 const SQUARED_DISTANCE = `${NORTH_OFFSET} * ${NORTH_OFFSET} + ${EAST_OFFSET} * ${EAST_OFFSET}`;
 
 function getOriginParameters({ latitude, longitude }: GeoPoint): number[] {
-  const longitudeScale = Math.cos((latitude * Math.PI) / 180);
-  return [latitude * UNITS_PER_DEGREE, longitude * UNITS_PER_DEGREE, longitudeScale];
+  return [latitude * UNITS_PER_DEGREE, longitude * UNITS_PER_DEGREE, getLongitudeScale(latitude)];
 }
 
 function convertToSquaredUnits(distanceM: number): number {

@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '../../domain/text';
 
-const APOSTROPHES = /['`ʻʼ]/g;
+/** As in Hawaiʻi. `normalizeSearchText` removes the ordinary apostrophes. */
+const GLOTTAL_MARKS = /[`ʻʼ]/g;
 
 /**
  * Digits and the Unicode blocks that hold letters, without the Arabic comma (U+060C). `%` and `_`
@@ -10,5 +11,5 @@ const WORD = /[a-z0-9%_\u00c0-\u060b\u060d-\u1fff\u3040-\ud7ff]+/g;
 
 /** Splits both indexed names and queries. Run `npm run build:gazetteer` after changing it. */
 export function splitSearchWords(text: string): string[] {
-  return normalizeSearchText(text).replace(APOSTROPHES, '').match(WORD) ?? [];
+  return normalizeSearchText(text).replace(GLOTTAL_MARKS, '').match(WORD) ?? [];
 }
